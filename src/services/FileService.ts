@@ -1,0 +1,12 @@
+export interface PickedFile {
+  byteCount: number;
+  /** Decodes the file as UTF-8, without its byte-order mark. */
+  readText(): Promise<string>;
+}
+
+/** Transfers JSON files to and from locations outside the app sandbox. */
+export interface FileService {
+  saveFile(fileName: string, text: string): Promise<'saved' | 'cancelled'>;
+  /** Resolves to null when the picker is cancelled. */
+  pickFile(): Promise<PickedFile | null>;
+}
