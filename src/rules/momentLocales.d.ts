@@ -1,0 +1,2 @@
+// moment ships no type declarations for its bundle of locales.
+declare module 'moment/min/locales';
