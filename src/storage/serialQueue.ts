@@ -1,0 +1,11 @@
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time. A rejected task does not stop the queue. */
+export function createSerialQueue(): EnqueueTask {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}
