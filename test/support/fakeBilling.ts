@@ -1,5 +1,6 @@
+import { listOffers, NO_ENTITLEMENT } from '../../dev/localBilling';
 import type { Entitlement } from '../../src/rules/records';
-import type { BillingService, Offer, PurchaseResult } from '../../src/services/BillingService';
+import type { BillingService, PurchaseResult } from '../../src/services/BillingService';
 import { PREMIUM_ENTITLEMENT } from './builders';
 
 interface FakeBillingOptions {
@@ -14,13 +15,6 @@ interface FakeBillingOptions {
   /** A purchase that the store account already has. */
   entitlement?: Entitlement | null;
 }
-
-const NO_ENTITLEMENT: Entitlement = {
-  premiumActive: false,
-  productId: null,
-  expiresAt: null,
-  willRenew: false,
-};
 
 const EXPIRED_ENTITLEMENT: Entitlement = {
   ...NO_ENTITLEMENT,
@@ -42,12 +36,9 @@ export function createFakeBilling({
   }
 
   return {
-    getOffers: jest.fn(async (): Promise<readonly Offer[]> => {
+    getOffers: jest.fn(async () => {
       await simulateRequest();
-      return [
-        { productId: 'premium_monthly', period: 'month', price: '$4.99', trialEligible },
-        { productId: 'premium_annual', period: 'year', price: '$39.99', trialEligible },
-      ];
+      return listOffers(trialEligible);
     }),
     purchase: jest.fn(async (productId: string): Promise<PurchaseResult> => {
       await simulateRequest();

@@ -8,6 +8,17 @@ interface FakeReminderSchedulerOptions {
   scheduled?: readonly Reminder[];
 }
 
+export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
+  return {
+    id: 'deadline-agreement-1',
+    title: 'Deadline tomorrow',
+    body: 'The logo is due on Jan 22, 2027.',
+    triggerAt: '2027-01-21T09:00:00.000Z',
+    target: { type: 'agreement', agreementId: 'agreement-1' },
+    ...overrides,
+  };
+}
+
 export function createFakeReminderScheduler({
   permission = 'undetermined',
   promptResult = 'granted',
