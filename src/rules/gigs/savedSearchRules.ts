@@ -1,0 +1,21 @@
+import { findById } from '../collections';
+import { createNotFoundFailure } from '../failures';
+import type { Id, SavedSearchFields } from '../records';
+import { createFailure, createSuccess, type Rule } from '../rule';
+import { removeById } from '../updates';
+import { getFirstError } from '../validation';
+import { validateSavedSearch } from './gigValidation';
+
+export const saveSearch: Rule<SavedSearchFields, Id> = (workspace, fields, { createId }) => {
+  const inputError = getFirstError(validateSavedSearch(fields));
+  if (inputError) return createFailure('invalid_input', inputError);
+  const id = createId();
+  const savedSearches = [...workspace.savedSearches, { ...fields, id }];
+  return createSuccess({ ...workspace, savedSearches }, id);
+};
+
+export const deleteSavedSearch: Rule<{ searchId: Id }> = (workspace, { searchId }) => {
+  if (!findById(workspace.savedSearches, searchId)) return createNotFoundFailure('saved search');
+  const savedSearches = removeById(workspace.savedSearches, searchId);
+  return createSuccess({ ...workspace, savedSearches });
+};
