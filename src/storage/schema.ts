@@ -77,7 +77,9 @@ function validateScalar(
     case 'integer':
       return Number.isSafeInteger(value) ? undefined : 'It must be a whole number.';
     default:
-      return typeof value === 'string' ? validateFormat?.(schema, value) : 'It must be text.';
+      return typeof value === 'string'
+        ? validateFormat?.(schema, value)
+        : 'It must be text in quotes.';
   }
 }
 

@@ -8,6 +8,7 @@ import { readSnapshot } from './readSnapshot';
 import { createSerialQueue } from './serialQueue';
 import { EMPTY_SNAPSHOT, type Snapshot } from './snapshot';
 import { createSnapshotWriter, type SnapshotWriter } from './snapshotWriter';
+import { COLLECTION_NAMES } from './workspaceSchema';
 
 export type DispatchResult<Value> =
   { ok: true; value: Value; change: WorkspaceChange } | RuleFailure;
@@ -81,7 +82,7 @@ export function createWorkspaceStore(
     const result = rule(before, input, { now: clock.getNow(), locale, createId });
     if (!result.ok) return result;
     const after = result.workspace;
-    if (after !== before) {
+    if (COLLECTION_NAMES.some((name) => after[name] !== before[name])) {
       const outcome = await writer.save(after).catch(() => 'failed' as const);
       if (outcome === 'failed') return SAVE_FAILED;
       if (outcome === 'conflict') return SAVE_CONFLICT;

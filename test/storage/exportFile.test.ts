@@ -1,0 +1,50 @@
+import { createMemoryStorage } from '../../dev/memoryStorage';
+import { importRecords } from '../../src/rules/importRecords';
+import { EMPTY_WORKSPACE } from '../../src/rules/workspace';
+import { getExportFileName, serializeExport } from '../../src/storage/exportFile';
+import {
+  buildAgreedWorkspace,
+  buildMessage,
+  buildWorkspace,
+  NOW,
+  PREMIUM_ENTITLEMENT,
+} from '../support/builders';
+import { readImportText } from '../support/importText';
+import { openStore, readStoredWorkspace } from '../support/stores';
+
+test('an export has the header and the records, but no entitlement or preferences', () => {
+  const workspace = buildAgreedWorkspace({ entitlement: PREMIUM_ENTITLEMENT });
+  const { entitlement, preferences, ...records } = workspace;
+  expect(JSON.parse(serializeExport(workspace, NOW))).toEqual({
+    app: 'handsel',
+    formatVersion: 1,
+    exportedAt: NOW,
+    ...records,
+  });
+});
+
+test('the file name has the local date', () => {
+  const localEvening = new Date(2027, 2, 15, 23, 30).toISOString();
+  expect(getExportFileName(localEvening)).toBe('handsel-2027-03-15.json');
+});
+
+test.each([
+  ['no profile', EMPTY_WORKSPACE],
+  ['only a profile', buildWorkspace()],
+  [
+    'quotes, line breaks, emoji and markup',
+    buildAgreedWorkspace({
+      messages: [buildMessage({ body: ' "Hi"\r\n🎨 <script>x</script>\u2028\\ ' })],
+    }),
+  ],
+])(
+  'an export with %s, imported twice on a fresh install, restores the data once',
+  async (_name, workspace) => {
+    const storage = createMemoryStorage();
+    const store = await openStore(storage);
+    const { records } = await readImportText(serializeExport(workspace, NOW));
+    await store.dispatch(importRecords, records);
+    await store.dispatch(importRecords, records);
+    expect(await readStoredWorkspace(storage)).toEqual(workspace);
+  },
+);
