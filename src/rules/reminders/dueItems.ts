@@ -1,0 +1,56 @@
+import { addDays, getLocalDate } from '../dates';
+import type { CalendarDate, Id, Timestamp } from '../records';
+import type { Workspace } from '../workspace';
+
+/** The deadline, or an unfinished milestone, of an agreement in progress. */
+export interface DueItem {
+  /** Unique across deadlines and milestones. */
+  id: string;
+  agreementId: Id;
+  gigTitle: string;
+  counterparty: string;
+  /** Null for the deadline of the agreement. */
+  milestoneTitle: string | null;
+  dueDate: CalendarDate;
+}
+
+function listDeadlines({ gigs, agreements }: Workspace): DueItem[] {
+  const agreedGigs = gigs.filter((gig) => gig.status === 'agreed');
+  const titlesByGigId = new Map(agreedGigs.map((gig) => [gig.id, gig.title]));
+  return agreements
+    .filter((agreement) => agreement.status === 'in_progress')
+    .map(({ id, gigId, counterparty, deadline }) => ({
+      id: `deadline-${id}`,
+      agreementId: id,
+      gigTitle: titlesByGigId.get(gigId) ?? '',
+      counterparty,
+      milestoneTitle: null,
+      dueDate: deadline,
+    }));
+}
+
+function compareDueDates(first: DueItem, second: DueItem): number {
+  if (first.dueDate === second.dueDate) return 0;
+  return first.dueDate < second.dueDate ? -1 : 1;
+}
+
+/** Returns the items due on or after `startDate`, earliest first. */
+export function listDueItems(workspace: Workspace, startDate: CalendarDate): DueItem[] {
+  const deadlines = listDeadlines(workspace);
+  const deadlinesByAgreementId = new Map(deadlines.map((item) => [item.agreementId, item]));
+  const milestones = workspace.milestones.flatMap(({ id, agreementId, title, dueDate, done }) => {
+    const deadline = deadlinesByAgreementId.get(agreementId);
+    if (!deadline || done) return [];
+    return { ...deadline, id: `milestone-${id}`, milestoneTitle: title, dueDate };
+  });
+  return [...deadlines, ...milestones]
+    .filter((item) => item.dueDate >= startDate)
+    .sort(compareDueDates);
+}
+
+/** Returns the items due today or tomorrow in local time, earliest first. */
+export function listDueSoon(workspace: Workspace, now: Timestamp): DueItem[] {
+  const today = getLocalDate(now);
+  const tomorrow = addDays(today, 1);
+  return listDueItems(workspace, today).filter((item) => item.dueDate <= tomorrow);
+}
