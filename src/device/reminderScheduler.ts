@@ -25,12 +25,15 @@ function parseReminder({
   };
 }
 
-/** Ignores `status`, which Android 13 reports as `denied` before the first prompt. */
-function parsePermission(
-  response: Notifications.NotificationPermissionsStatus,
-): ReminderPermission {
-  if (response.granted) return 'granted';
-  return response.canAskAgain ? 'undetermined' : 'denied';
+function parsePermission({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): ReminderPermission {
+  // Android 13 can hold the permission while notifications are disabled in the system settings.
+  if (granted) return status === 'denied' ? 'denied' : 'granted';
+  // Android 13 also reports `denied` before the first prompt, so only `canAskAgain` is reliable.
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 /** Idempotent. Android needs the channel before the permission prompt and before delivery. */
