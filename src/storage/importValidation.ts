@@ -9,28 +9,14 @@ import { findIntegrityError } from '../rules/integrity';
 import { validatePitch } from '../rules/pitches/pitchValidation';
 import { validatePaymentLink, validateProfile } from '../rules/profile/profileValidation';
 import type { CurrencyCode, Id } from '../rules/records';
-import { quoteText, validateCurrency } from '../rules/validation';
+import { validateCurrency } from '../rules/validation';
 import { EXPORT_SCHEMA } from './exportFile';
+import { describeLocation } from './importErrorLocation';
 import { validateFormat } from './importNormalization';
-import { isJsonObject, type JsonObject } from './json';
+import type { JsonObject } from './json';
 import { findShapeError, type ShapeError } from './schema';
 
 type ErrorsByField = Partial<Record<string, string>>;
-
-const RECORD_LABELS: Record<keyof ExportedRecords, string> = {
-  profile: 'Profile',
-  paymentLinks: 'Payment link',
-  gigs: 'Gig',
-  pitches: 'Pitch',
-  agreements: 'Agreement',
-  milestones: 'Milestone',
-  messages: 'Message',
-  coachDismissals: 'Dismissed tip',
-  savedSearches: 'Saved search',
-};
-
-/** The fields that identify a record to the user. No record has more than one. */
-const NAME_FIELDS = ['title', 'applicantName', 'counterparty', 'label', 'name', 'body'];
 
 const MISSING_GIG_ERRORS = { gigId: 'No gig in the file has this id.' };
 const MISSING_AGREEMENT_ERRORS = { agreementId: 'No agreement in the file has this id.' };
@@ -98,25 +84,4 @@ function locateFirstError(
 ): ShapeError | undefined {
   const [field, cause] = Object.entries(errors)[0] ?? [];
   return field && cause ? { path: [...recordPath, field], cause } : undefined;
-}
-
-/** Returns text such as `Gig 2 (“Menu boards”), field budgetMax`. */
-function describeLocation(content: JsonObject, path: ShapeError['path']): string {
-  const [name = '', ...fieldNames] = path.filter((part) => typeof part === 'string');
-  const recordLabel = describeRecord(content, name as keyof ExportedRecords, path[1]);
-  return fieldNames.length === 0 ? recordLabel : `${recordLabel}, field ${fieldNames.join('.')}`;
-}
-
-function describeRecord(
-  content: JsonObject,
-  name: keyof ExportedRecords,
-  key: string | number | undefined,
-): string {
-  if (key === undefined) return `Section ${name}`;
-  if (typeof key === 'string') return RECORD_LABELS[name];
-  const record = (content[name] as unknown[])[key];
-  const recordName =
-    isJsonObject(record) && NAME_FIELDS.map((field) => record[field]).find(Boolean);
-  const label = `${RECORD_LABELS[name]} ${key + 1}`;
-  return typeof recordName === 'string' ? `${label} (${quoteText(recordName)})` : label;
 }

@@ -10,7 +10,8 @@ import {
   PREMIUM_ENTITLEMENT,
 } from '../support/builders';
 import { readImportText } from '../support/importText';
-import { openStore, readStoredWorkspace } from '../support/stores';
+import { openStore, readStoredWorkspace, seedStore } from '../support/stores';
+import { CHANGES } from './ruleChanges';
 
 test('an export has the header and the records, but no entitlement or preferences', () => {
   const workspace = buildAgreedWorkspace({ entitlement: PREMIUM_ENTITLEMENT });
@@ -46,5 +47,15 @@ test.each([
     await store.dispatch(importRecords, records);
     await store.dispatch(importRecords, records);
     expect(await readStoredWorkspace(storage)).toEqual(workspace);
+  },
+);
+
+test.each(CHANGES)(
+  'an export after $name is read back unchanged',
+  async ({ rule, input, before }) => {
+    const store = await seedStore(createMemoryStorage(), before);
+    const { change } = await store.dispatch(rule, input);
+    const { entitlement, preferences, ...records } = change.after;
+    expect(await readImportText(serializeExport(change.after, NOW))).toEqual({ ok: true, records });
   },
 );

@@ -79,7 +79,7 @@ describe('dispatch', () => {
 
   test.each([
     ['fails', () => createFailure('not_found', 'Gone.')],
-    ['changes nothing', (workspace) => createSuccess(workspace)],
+    ['changes nothing', (workspace) => createSuccess({ ...workspace })],
   ])('does not write when the rule %s', async (_name, rule) => {
     const { storage, disk } = createAndroidPhone();
     await (await openStore(storage)).dispatch(rule, undefined);
