@@ -6,7 +6,7 @@ import { patchById, patchItem, removeById } from '../updates';
 import { getFirstError } from '../validation';
 import { validatePaymentLink, validateProfile } from './profileValidation';
 
-type OnboardingFields = Pick<ProfileFields, 'displayName' | 'currency'>;
+type OnboardingFields = Pick<ProfileFields, 'displayName' | 'currency'> & Partial<ProfileFields>;
 
 export const completeOnboarding: Rule<OnboardingFields> = (workspace, input, { now, createId }) => {
   if (workspace.profile) return createFailure('invalid_state', 'Your profile is already set up.');
