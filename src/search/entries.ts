@@ -4,21 +4,16 @@ import { getGigPitches } from '../rules/queries';
 import type { Gig, Pitch } from '../rules/records';
 import type { Workspace } from '../rules/workspace';
 import { normalizeText } from './normalizeText';
-import { VALUE_DELIMITER } from './patterns';
-
-/** The normalized text of a gig, with one string for each ranking tier. */
-export interface SearchableText {
-  title: string;
-  tags: string;
-  details: string;
-}
+import { delimitValues } from './patterns';
 
 /** A gig with its pitches. An entry keeps its identity until either changes. */
 export interface GigEntry {
   readonly gig: Gig;
   readonly pitches: readonly Pitch[];
-  /** Cache of `getSearchableText`. */
-  text: SearchableText | null;
+  /** Normalized text by field. Each is computed on first use, so browsing normalizes nothing. */
+  title: string | null;
+  tags: string | null;
+  details: string | null;
 }
 
 /** Returns one entry for each gig of `workspace`, reusing the unchanged `previousEntries`. */
@@ -31,22 +26,27 @@ export function updateEntries(
   return workspace.gigs.map((gig) => {
     const pitches = getGigPitches(workspace, gig.id);
     const entry = entriesByGig.get(gig);
-    return entry && haveSameItems(entry.pitches, pitches) ? entry : { gig, pitches, text: null };
+    return entry && haveSameItems(entry.pitches, pitches)
+      ? entry
+      : { gig, pitches, title: null, tags: null, details: null };
   });
 }
 
-function buildSearchableText({ gig, pitches }: GigEntry): SearchableText {
-  const details = [gig.brief, gig.client, formatLocation(gig)];
-  pitches.forEach((pitch) => details.push(pitch.applicantName));
-  return {
-    title: normalizeText(gig.title),
-    tags: normalizeText(VALUE_DELIMITER + gig.tags.join(VALUE_DELIMITER) + VALUE_DELIMITER),
-    details: normalizeText(details.join(VALUE_DELIMITER)),
-  };
+function joinDetails({ gig, pitches }: GigEntry): string {
+  const values = [gig.brief, gig.client, formatLocation(gig)];
+  pitches.forEach((pitch) => values.push(pitch.applicantName));
+  return delimitValues(values);
 }
 
-/** Normalizes on first use, so browsing without a query normalizes no gig. */
-export function getSearchableText(entry: GigEntry): SearchableText {
-  entry.text ??= buildSearchableText(entry);
-  return entry.text;
+export function getNormalizedTitle(entry: GigEntry): string {
+  return (entry.title ??= normalizeText(entry.gig.title));
+}
+
+export function getNormalizedTags(entry: GigEntry): string {
+  return (entry.tags ??= normalizeText(delimitValues(entry.gig.tags)));
+}
+
+/** Returns the brief, the client, the location and the applicant names, which rank equally. */
+export function getNormalizedDetails(entry: GigEntry): string {
+  return (entry.details ??= normalizeText(joinDetails(entry)));
 }

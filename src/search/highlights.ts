@@ -1,7 +1,7 @@
 import { formatLocation } from '../rules/labels';
 import type { Gig, Pitch } from '../rules/records';
 import { mapToOriginalRanges, normalizeText, type TextRange } from './normalizeText';
-import { VALUE_DELIMITER } from './patterns';
+import { delimitValues } from './patterns';
 import type { QueryTerm } from './query';
 
 export interface HighlightedText {
@@ -49,7 +49,7 @@ function highlightText(text: string, terms: readonly QueryTerm[]): HighlightedTe
 }
 
 function containsTerm(text: string, term: QueryTerm): boolean {
-  return term.pattern.test(VALUE_DELIMITER + normalizeText(text) + VALUE_DELIMITER);
+  return term.pattern.test(normalizeText(delimitValues([text])));
 }
 
 function highlightTag(tag: string, terms: readonly QueryTerm[]): HighlightedText {

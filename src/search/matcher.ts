@@ -1,4 +1,9 @@
-import { getSearchableText, type GigEntry, type SearchableText } from './entries';
+import {
+  getNormalizedDetails,
+  getNormalizedTags,
+  getNormalizedTitle,
+  type GigEntry,
+} from './entries';
 import { isRefinement, isSameTerm, type QueryTerm } from './query';
 
 export interface Match {
@@ -16,6 +21,8 @@ export type Matcher = (terms: readonly QueryTerm[]) => readonly Match[];
 interface Step {
   term: QueryTerm;
   matches: readonly Match[];
+  /** The step whose term this one refines, such as `log` for `logo`. */
+  parent: Step | undefined;
 }
 
 const TITLE_SCORE = 5;
@@ -23,18 +30,19 @@ const TAG_SCORE = 3;
 const DETAILS_SCORE = 1;
 const PREFERRED_BONUS = 1;
 
-function getBonus(fieldText: string, term: QueryTerm): number {
-  return term.preferredPattern.test(fieldText) ? PREFERRED_BONUS : 0;
+function scoreField(text: string, term: QueryTerm, fieldScore: number): number {
+  if (!term.pattern.test(text)) return 0;
+  return term.preferredPattern.test(text) ? fieldScore + PREFERRED_BONUS : fieldScore;
 }
 
 /** Returns the score of the best field that contains `term`, or 0. */
-function scoreTerm({ title, tags, details }: SearchableText, term: QueryTerm): number {
-  const { pattern } = term;
-  const isTagTerm = term.kind === 'tag';
-  if (!isTagTerm && pattern.test(title)) return TITLE_SCORE + getBonus(title, term);
-  if (pattern.test(tags)) return TAG_SCORE + getBonus(tags, term);
-  if (!isTagTerm && pattern.test(details)) return DETAILS_SCORE + getBonus(details, term);
-  return 0;
+function scoreTerm(entry: GigEntry, term: QueryTerm): number {
+  if (term.kind === 'tag') return scoreField(getNormalizedTags(entry), term, TAG_SCORE);
+  return (
+    scoreField(getNormalizedTitle(entry), term, TITLE_SCORE) ||
+    scoreField(getNormalizedTags(entry), term, TAG_SCORE) ||
+    scoreField(getNormalizedDetails(entry), term, DETAILS_SCORE)
+  );
 }
 
 /** Filters `candidates` by `term`, and adds its score to their `baseScoreKey` property. */
@@ -45,7 +53,7 @@ function applyTerm(
 ): Match[] {
   const matches: Match[] = [];
   candidates.forEach((candidate) => {
-    const termScore = scoreTerm(getSearchableText(candidate.entry), term);
+    const termScore = scoreTerm(candidate.entry, term);
     if (term.isExcluded ? termScore > 0 : termScore === 0) return;
     const baseScore = candidate[baseScoreKey];
     matches.push({ entry: candidate.entry, score: baseScore + termScore, baseScore });
@@ -53,27 +61,37 @@ function applyTerm(
   return matches;
 }
 
+/** Reuses or narrows the nearest of `cachedStep` and its ancestors that covers `term`. */
+function resolveStep(
+  term: QueryTerm,
+  cachedStep: Step | undefined,
+  candidates: readonly Match[],
+): Step {
+  for (let step = cachedStep; step; step = step.parent) {
+    if (isSameTerm(term, step.term)) return step;
+    if (isRefinement(term, step.term)) {
+      return { term, matches: applyTerm(step.matches, term, 'baseScore'), parent: step };
+    }
+  }
+  return { term, matches: applyTerm(candidates, term, 'score'), parent: undefined };
+}
+
 /**
- * The matcher retains the steps of its previous query. Unchanged leading terms are not evaluated
- * again, and a term that was extended is evaluated only against its previous matches.
+ * The matcher retains one step for each term of its previous query, so typing evaluates only the
+ * last term against the previous matches, and deleting evaluates nothing.
  */
 export function createMatcher(entries: readonly GigEntry[]): Matcher {
-  const allMatches = entries.map((entry) => ({ entry, score: 0, baseScore: 0 }));
+  let allMatches: readonly Match[] | undefined;
   let steps: readonly Step[] = [];
 
   return (terms) => {
-    let matches: readonly Match[] = allMatches;
+    allMatches ??= entries.map((entry) => ({ entry, score: 0, baseScore: 0 }));
+    let matches = allMatches;
     for (const [index, term] of terms.entries()) {
-      const step = steps[index];
-      if (step && isSameTerm(term, step.term)) {
-        matches = step.matches;
-        continue;
-      }
-      matches =
-        step && isRefinement(term, step.term)
-          ? applyTerm(step.matches, term, 'baseScore')
-          : applyTerm(matches, term, 'score');
-      steps = [...steps.slice(0, index), { term, matches }];
+      const step = resolveStep(term, steps[index], matches);
+      // Later steps were computed from the matches of the replaced step.
+      if (step !== steps[index]) steps = [...steps.slice(0, index), step];
+      matches = step.matches;
     }
     return matches;
   };

@@ -4,7 +4,8 @@ export interface TextRange {
   end: number;
 }
 
-const NON_ASCII_CODE_POINT = /[\x80-\uffff][\udc00-\udfff]?/g;
+/** Omits the CJK ideographs, which are frequent and already normalized. */
+const NON_ASCII_CODE_POINT = /[\x80-\u4dff\ua000-\uffff][\udc00-\udfff]?/g;
 const APOSTROPHE = /[‘’‚‛ʼ´′]/;
 const DOUBLE_QUOTE = /[“”„‟«»″「」]/;
 const HYPHEN = /[\u2010\u2011]/;

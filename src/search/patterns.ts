@@ -1,12 +1,11 @@
 // Builds regular expression sources. All input and all matched text is `normalizeText` output.
 
 /** Separates the values that share one searchable string. No pattern matches across it. */
-export const VALUE_DELIMITER = '\x1f';
+const VALUE_DELIMITER = '\x1f';
 
 /** Letters of the scripts that separate words with spaces. Other scripts match at any offset. */
 const LETTERS = 'a-z\\u00c0-\\u0dff\\u10a0-\\u10ff\\u1200-\\u137f';
 const WORD_CHARACTER = `[0-9${LETTERS}]`;
-const WORD_START = `(?<!${WORD_CHARACTER})`;
 export const WORD_END = `(?![0-9${LETTERS}+#])`;
 
 /** ASCII whitespace and punctuation. */
@@ -63,6 +62,10 @@ export function buildPrefixPattern(text: string): string {
   return pattern;
 }
 
+export function delimitValues(values: readonly string[]): string {
+  return VALUE_DELIMITER + values.join(VALUE_DELIMITER) + VALUE_DELIMITER;
+}
+
 /** Matches a delimited value that starts with `prefixPattern`. */
 export function buildValuePrefixPattern(prefixPattern: string): string {
   return `${VALUE_DELIMITER}[${SEPARATORS}]*${prefixPattern}`;
@@ -77,15 +80,36 @@ export function isPlainWord(text: string): boolean {
   return PLAIN_WORD.test(text);
 }
 
-/** Matches the plain `word` at any offset, or with one edit at the start of a word. */
-export function buildClosePattern(word: string): string {
-  const variants = Array.from(word).flatMap((letter, index) => {
-    const head = word.slice(0, index);
-    const tail = word.slice(index + 1);
+/** Matches `letters` with one transposition, insertion, substitution or deletion. */
+function buildOneEditPattern(letters: string): string {
+  const variants = Array.from(letters).flatMap((letter, index) => {
+    const head = letters.slice(0, index);
+    const tail = letters.slice(index + 1);
     const transposition = head + tail.slice(0, 1) + letter + tail.slice(1);
     const insertion = head + WORD_CHARACTER + letter + tail;
     const substitutionOrDeletion = `${head}${WORD_CHARACTER}?${tail}`;
     return [transposition, insertion, substitutionOrDeletion];
   });
-  return `(?:${word}|${WORD_START}(?:${buildPrefixPattern(word)}|${variants.join('|')}))`;
+  return `(?:${variants.join('|')})`;
+}
+
+/**
+ * Matches the plain `word` at any offset, or with one edit at the start of a word. Edits of the
+ * first letter are separate alternatives, so that every alternative starts with a literal.
+ */
+export function buildClosePattern(word: string): string {
+  const first = word.charAt(0);
+  const second = word.charAt(1);
+  const rest = word.slice(2);
+  const laterEdit = buildStartPattern('', first) + buildOneEditPattern(second + rest);
+  const firstTransposed = buildStartPattern('', second) + first + rest;
+  const firstSubstitutedOrDeleted = `${second}(?<!${WORD_CHARACTER}{2}${second})${rest}`;
+  const alternatives = [
+    word,
+    buildPrefixPattern(word),
+    laterEdit,
+    firstTransposed,
+    firstSubstitutedOrDeleted,
+  ];
+  return `(?:${alternatives.join('|')})`;
 }
