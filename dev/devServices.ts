@@ -1,11 +1,35 @@
 import type { Entitlement } from '../src/rules/records';
+import { createSuccess, type Rule } from '../src/rules/rule';
 import type { KeyValueStorage } from '../src/services/KeyValueStorage';
 import type { Services } from '../src/services/Services';
-import { INDEX_KEY } from '../src/storage/keys';
+import { listKeys } from '../src/storage/entries';
+import { APP_KEY_PREFIX, INDEX_KEY } from '../src/storage/keys';
 import { parseIndex } from '../src/storage/storageIndex';
+import { createWorkspaceStore } from '../src/storage/workspaceStore';
+import { generateWorkspace } from './generatedWorkspace';
 import { createLocalBilling } from './localBilling';
 import { createMemoryStorage } from './memoryStorage';
+import { createSampleWorkspace } from './sampleWorkspace';
 import type { DevSettings } from './settings';
+
+type Seed = Exclude<DevSettings['workspace'], 'empty'>;
+
+const replaceWithSeed: Rule<Seed> = (_workspace, seed, { now }) =>
+  createSuccess(seed === 'sample' ? createSampleWorkspace(now) : generateWorkspace(seed, now));
+
+async function seedEmptyStorage(services: Services, seed: Seed): Promise<void> {
+  const storedKeys = await listKeys(services.storage, APP_KEY_PREFIX);
+  if (storedKeys.length > 0) return;
+
+  const store = createWorkspaceStore(services);
+  await store.load();
+  const result = await store.dispatch(replaceWithSeed, seed);
+  if (!result.ok && result.error.code === 'save_failed') {
+    // Keys left by the failed save would prevent seeding on the next launch.
+    await store.reset();
+    throw new Error(`Cannot save workspace=${seed}. If it exceeds the quota, set storage=memory.`);
+  }
+}
 
 /** Reads only the index and the entitlement document, so its cost is independent of the gig count. */
 async function readCachedEntitlement(storage: KeyValueStorage): Promise<Entitlement | null> {
@@ -30,5 +54,6 @@ export async function createDevServices(
       : null;
   const services = { ...deviceServices, storage, billing };
 
+  if (settings.workspace !== 'empty') await seedEmptyStorage(services, settings.workspace);
   return services;
 }
