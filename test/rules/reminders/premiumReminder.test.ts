@@ -2,15 +2,12 @@ import { planReminders } from '../../../src/rules/reminders/planReminders';
 import { recordLimitReached } from '../../../src/rules/reminders/premiumReminder';
 import { EMPTY_WORKSPACE, type Workspace } from '../../../src/rules/workspace';
 import { buildWorkspace, NOW, PREMIUM_ENTITLEMENT } from '../../support/builders';
+import { runRule } from '../../support/runRule';
 
 const THREE_DAYS_LATER = '2027-01-11T12:00:00.000Z';
 
 function reachLimit(workspace: Workspace, now = NOW) {
-  const result = recordLimitReached(workspace, undefined, {
-    now,
-    locale: 'en-US',
-    createId: jest.fn(),
-  });
+  const result = runRule(recordLimitReached, workspace, undefined, now);
   if (!result.ok) throw new Error(result.error.message);
   return result.workspace;
 }
