@@ -1,3 +1,4 @@
+import { normalizeDigits } from './integers';
 import type { MoneyFormat } from './money';
 import { readApplicantName } from './pitchText/applicantName';
 import { readContactNote } from './pitchText/contactNote';
@@ -18,25 +19,32 @@ export interface PitchTextReading {
   notes: string[];
 }
 
+// These limits bound the time for which a paste blocks the JavaScript thread.
 const MAX_TEXT_LENGTH = 20_000;
+const MAX_NUMBER_COUNT = 300;
+
+const TOO_LONG_READING: PitchTextReading = {
+  otherAmounts: [],
+  notes: ['This is too long to read for details. Paste only the pitch.'],
+};
 
 /** Extracts pitch fields from an English email, chat message or proposal. */
 export function readPitchText(text: string, format: MoneyFormat): PitchTextReading {
-  if (text.length > MAX_TEXT_LENGTH) {
-    return {
-      otherAmounts: [],
-      notes: ['This is too long to read for details. Paste only the pitch.'],
-    };
-  }
+  if (text.length > MAX_TEXT_LENGTH) return TOO_LONG_READING;
   const message = parseMessage(text);
-  const { price, otherAmounts, notes: priceNotes } = readPrice(message.body, format);
+  const numberCount = normalizeDigits(message.body).match(/\d+/g)?.length ?? 0;
+  if (numberCount > MAX_NUMBER_COUNT) return TOO_LONG_READING;
+
   const { days, notes: daysNotes } = readDays(message.body);
+  const { price, otherAmounts, notes } = readPrice(message.body, format, {
+    hasDeliveryTime: days !== undefined,
+  });
   return {
     applicantName: readApplicantName(message),
     contactNote: readContactNote(message),
     price,
     days,
     otherAmounts,
-    notes: [...priceNotes, ...daysNotes],
+    notes: [...notes, ...daysNotes],
   };
 }

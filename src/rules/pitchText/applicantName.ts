@@ -6,9 +6,9 @@ const NAME_WORD = /^[a-z\u00c0-\u052f\u1e00-\u1eff'’.-]+$/i;
 const NAME_PARTICLE = /^(?:&|and|of|de|del|della|der|den|di|da|dos|du|la|le|van|von|bin|al|el)$/;
 /** Words that are often capitalized where a name is expected. */
 const NON_NAME_WORD =
-  /^(?:i|i['’]\w+|hi|hey|hello|dear|thanks?|regards|cheers|please|sir|madam|again|ps|yes|no|not|ok|same|new|just|very|available|interested|happy|ready|great|perfect|click|looking|sent|attached|contact|call|email|phone|whatsapp|portfolio|samples|price|quote|total|details|senior|freelancer?|designer|developer|writer|editor|photographer|translator|plumber|electrician|manager|expert|certified|top|\w+-based|(?:mon|tues|wednes|thurs|fri|satur|sun)day|american|australian|brazilian|british|canadian|chinese|dutch|english|french|german|indian|irish|italian|japanese|polish|spanish|upwork|fiverr|linkedin)\.?$/i;
+  /^(?:i|i['’]\w+|hi|hey|hello|dear|thanks?|regards|cheers|best|sincerely|warmly|thx|please|sir|madam|again|ps|yes|no|not|ok|same|new|just|very|available|interested|happy|ready|great|perfect|click|looking|sent|attached|contact|call|email|phone|whatsapp|portfolio|samples|price|quote|total|details|senior|freelancer?|designer|developer|writer|editor|photographer|translator|plumber|electrician|manager|expert|certified|top|\w+-based|(?:mon|tues|wednes|thurs|fri|satur|sun)day|american|australian|brazilian|british|canadian|chinese|dutch|english|french|german|indian|irish|italian|japanese|polish|spanish|upwork|fiverr|linkedin)\.?$/i;
 
-const CLOSING = String.raw`(?:(?:many |with )?thanks(?: again| so much| in advance| (?:and|&) regards)?|thank you|(?:(?:best|kind|kindest|warm|warmest) )?regards|(?:all the )?best(?: wishes)?|cheers|(?:yours )?(?:sincerely|faithfully|truly)|warmly|respectfully|(?:talk|speak) soon|take care|thx|br)`;
+const CLOSING = String.raw`(?:(?:many |with )?thanks(?: again| so much| in advance| (?:and|&) regards)?|thank you|(?:(?:best|kind|kindest|warm|warmest) )?regards|(?:all the )?best(?: wishes)?|cheers|(?:yours )?(?:sincerely|faithfully|truly)|warmly|respectfully|(?:talk|speak) soon|take care|thx|br|mvh|xx)`;
 
 /** In order of precedence. Group 1 starts with the name. */
 const NAME_PATTERNS = [
@@ -19,7 +19,9 @@ const NAME_PATTERNS = [
   /(?:^|[,.!–—] |\b(?:hi|hey|hello) )([^,.!–—\n]{2,60}) here\b/im,
   new RegExp(String.raw`(?:\n|[.!?] )${CLOSING}, ([^!?\n]+)$`, 'im'),
   // A dash before the last words is a signature, unless it continues a bulleted list.
-  /(?:[.!?] |(?:^|\n)(?:[^-–—\n].*[^:\n])?\n)[-–—~]{1,2} ?(.+)$/,
+  /(?:[.!?] |(?:^|\n)(?:[^-–—\n].*[^:\n])?\n)[-–—~]{1,2} ?(.{1,120})$/,
+  // One or two words on the last line, below a complete sentence and an optional closing.
+  /[.!?]\n+(?:.{2,20},\n+)?([^\s.!?]+(?: [^\s.!?]+)?)$/,
 ];
 
 /** Ends a name: punctuation, an address, or a preposition as in "Ana from Fern Studio". */

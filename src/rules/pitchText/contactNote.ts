@@ -15,7 +15,7 @@ interface ContactKind {
 
 const THIRD_PARTY: ContextPattern = {
   sentence:
-    /\b(?:references?|referee|(?:previous|former|last) client|your (?:email|address|number))\b/,
+    /\b(?:references?|referee|colleague|friend|(?:previous|former|last) client|your (?:email|address|number))\b/,
 };
 const AUTOMATED_ADDRESS = /^(?:no-?reply|do-?not-?reply|notifications?)\b/i;
 const PHONE_LABEL =
@@ -28,13 +28,12 @@ const DATE_NOTATION = /^(?:\d{4}[.-]\d\d[.-]\d\d|\d\d?[.-]\d\d?[.-]\d{4})\b/;
 
 const CONTACT_KINDS: Record<string, ContactKind> = {
   email: {
-    pattern: /[^\s<>()[\]:;,"“”|/]+/g,
-    isValid: (value) =>
-      /^[^@]+@[^@.]+(?:\.[^@.]+)*\.[a-z]{2,}$/i.test(value) && !AUTOMATED_ADDRESS.test(value),
+    pattern: /[\w\u00c0-\u024f][\w\u00c0-\u024f.+'%-]{0,63}@[a-z\d-]+(?:\.[a-z\d-]+)*\.[a-z]{2,}/gi,
+    isValid: (value) => !AUTOMATED_ADDRESS.test(value),
   },
   phone: { pattern: /(?:\+|\(\+?|\b)\d(?:(?:[ .-]|\) ?| ?\()?\d)+/g, isValid: isPhoneNumber },
   handle: {
-    pattern: /\b(?:telegram|instagram|insta|ig|discord|twitter)(?: is| at| me)?:? @[\w.]+/gi,
+    pattern: /\b(?:telegram|instagram|insta|ig|discord|twitter)(?: is| at| me)?:? @\w+(?:\.\w+)*/gi,
     isValid: () => true,
   },
 };
@@ -52,7 +51,7 @@ export function readContactNote({ senders, body }: ParsedMessage): string | unde
 
 function findContact(text: string, { pattern, isValid }: ContactKind): string | undefined {
   for (const match of text.matchAll(pattern)) {
-    const value = match[0].replace(/[.!?]{1,3}$/, '');
+    const [value] = match;
     const context = getMatchContext(text, match.index, match.index + value.length);
     if (isValid(value, context) && !matchesContext(THIRD_PARTY, context)) return value;
   }

@@ -42,3 +42,14 @@ export function resolveCurrencyMarker(
   if (/^[A-Z]*$/.test(code)) return undefined;
   return CURRENCIES.find(({ symbols }) => symbols.includes(marker))?.code;
 }
+
+/** Returns the currency of a statement such as "all prices are in AUD", unless it is `gigCurrency`. */
+export function findStatedForeignCurrency(
+  text: string,
+  gigCurrency: CurrencyCode,
+): CurrencyCode | undefined {
+  const [, marker = ''] =
+    /\b(?:prices?|amounts?|figures|quote[ds]?) (?:are |is )?in ([a-z]{3})\b/i.exec(text) ?? [];
+  const currency = resolveCurrencyMarker(marker, gigCurrency);
+  return currency === gigCurrency ? undefined : currency;
+}

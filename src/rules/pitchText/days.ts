@@ -54,25 +54,39 @@ const TURNAROUND: ContextPattern = {
   after: /^(?:turnaround|delivery)/,
 };
 
+/** Evidence that a duration is a delivery time. */
+const DELIVERY: ContextPattern = {
+  sentence:
+    /[$£¥\u20a0-\u20bf]|'ll|'d|'s|\b(?:(?:can|could|will|would|should|is|eta|for \d+|need(?:ed)?|require|give|take|(?:it|this|work|and) (?:\w+ )?takes)\b|ship|deliver|done|ready|final|finish|complet|turnaround|time|duration|estimat|expect|total)/,
+  before:
+    /(?:^|\d\S*(?: [a-z]{3}| dollars| euros| pounds)? )(?:(?:in|within|about|around|roughly|approx\w*|maybe|probably|usually|say)\W*)*$/,
+};
+/** The nouns that make a compound such as "3-day" a delivery time, unlike "3-day conference". */
+const COMPOUND_NOUN =
+  /^(?:$|turnaround|delivery|timeline|job|project|build|sprint|programme|engagement)/;
+
 /** Durations that are not the time to deliver the whole job. */
 const EXCLUSIONS: Record<string, ContextPattern> = {
   pastWork: PAST_WORK,
   availability: {
     before:
-      /\b(?:start(?:ed|ing)?(?! to finish)|begin|kick off|available|availability|free|booked|busy|away|holiday|vacation|back|(?:for|over) the (?:last|past)|for the next)\b(?: \w+){0,4}:?$/,
+      /\b(?:start(?:ed|ing)?(?! to finish)|begin|kick off|get going|available|availability|free|booked|busy|away|holiday|vacation|(?:i'm|be|get) back|(?:for|over) the (?:last|past)|for the next)\b(?: \w+){0,4}:?$/,
     after: /^(?:'s? )?(?:notice|before|in advance|out|off|later|old)\b/,
   },
   communication: {
     before:
-      /\b(?:reply|respond|response|let (?:you|me) know|call|talk|chat|send (?:you )?(?:a|the) (?:quote|proposal|estimate))\b\D*$/,
+      /\b(?:confirm|reply|respond|response|let (?:you|me) know|call|talk|chat|send (?:you )?(?:a|the) (?:quote|proposal|estimate))\b\D*$/,
   },
   aftercare: {
     before:
-      /\b(?:support|warranty|guaranteed? for|maintenance|valid|good for|expires|holds?|stands|(?:revisions|fixes|changes|edits|tweaks)(?: \w+)? for)\b\D*$/,
+      /\b(?:support|warranty|guaranteed? for|maintenance|rights|licen[cs]e for|valid|good for|expires|holds?|stands|(?:revisions|fixes|changes|edits|tweaks)(?: \w+)? for)\b\D*$/,
     after:
       /^(?:'s? ?)?(?:of )?(?:(?!incl|plus|for)[\w-]+ ){0,2}(?:support|warranty|guarantee|maintenance|hosting|trial|aftercare|revisions|fix(?:es|ing)|tweaks|free)\b/,
   },
-  paymentTerms: { before: /\b(?:pay|payment|payable|paid|invoices?|due|net|terms|refund)\b\D*$/ },
+  outcome: { before: /\b(?:results|rank\w*|traffic|growth)\b\D*$/ },
+  paymentTerms: {
+    before: /\b(?:pay|payment|payable|paid|invoices?|due|net|terms|refund|cancel\w*)\b\D*$/,
+  },
   frequency: {
     before: /\b(?:every|per|each|once|twice|after)$/,
     after: /^(?:(?:a|per|each|\/) ?(?:day|week|month)|rate)\b/,
@@ -85,18 +99,27 @@ const EXCLUSIONS: Record<string, ContextPattern> = {
   partialDelivery: {
     before:
       /\b(?:first|initial|drafts?|sketches|samples?|(?:phase|milestone|stage) \w+|extra|additional|adds?|another|plus|rush)\b\D*$/,
-    after: /^(?:for (?:the |a )?(?:first|initial|draft|sketches|revisions)|each|per)\b/,
+    after:
+      /^(?:for (?:the |a )?(?:first|initial|draft|sketches|revisions)|of (?!work|(?:the |your )?(?:deposit|kickoff|order)|\w+ing)|each|per)\b/,
   },
 };
 
 export function readDays(body: string): { days: number | undefined; notes: string[] } {
   const candidates = findDurationMentions(normalizeNumberText(body)).filter(
-    ({ context }) => !Object.values(EXCLUSIONS).some((pattern) => matchesContext(pattern, context)),
+    ({ context }) =>
+      !context.isQuestion &&
+      !Object.values(EXCLUSIONS).some((pattern) => matchesContext(pattern, context)),
   );
   const totals = candidates.filter(({ context }) => matchesContext(TOTAL, context));
   const selected = totals.length > 0 ? totals : candidates;
   const days = getUniqueValue(selected.map(({ dayCount }) => dayCount));
-  if (days === undefined || days < LIMITS.pitchDays.min || days > LIMITS.pitchDays.max) {
+  const hasEvidence = selected.some(({ context }) => matchesContext(DELIVERY, context));
+  if (
+    !hasEvidence ||
+    days === undefined ||
+    days < LIMITS.pitchDays.min ||
+    days > LIMITS.pitchDays.max
+  ) {
     return { days: undefined, notes: [] };
   }
   const isWorkingDays = selected.some((mention) => mention.isWorkingDays);
@@ -109,6 +132,8 @@ function findDurationMentions(text: string): DurationMention[] {
       match.map((group) => group?.toLowerCase());
     const context = getMatchContext(text, match.index, match.index + matchedText.length);
     if (quantity === 'a' && !DURATION_INTRODUCTION.test(context.before)) return [];
+    const isCompound = matchedText.endsWith(unit) && parseQuantity(quantity) > 1 && unit.length > 2;
+    if (isCompound && !COMPOUND_NOUN.test(context.after)) return [];
 
     const unitHours = HOURS_PER_UNIT[unit] ?? 0;
     const hourCount = (parseQuantity(quantity) + (half || trailingHalf ? 0.5 : 0)) * unitHours;

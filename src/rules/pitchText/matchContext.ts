@@ -6,10 +6,12 @@ export interface MatchContext {
   before: string;
   /** From the match to the end of the clause. */
   after: string;
+  /** Whether the clause ends with a question mark. */
+  isQuestion: boolean;
 }
 
 /** Matches a context when any of its patterns matches the field of the same name. */
-export type ContextPattern = Partial<Record<keyof MatchContext, RegExp>>;
+export type ContextPattern = Partial<Record<'sentence' | 'before' | 'after', RegExp>>;
 
 /** Bounds the input of every context pattern, so the total work is linear in the text length. */
 const CONTEXT_LENGTH = 120;
@@ -30,6 +32,7 @@ export function getMatchContext(text: string, start: number, end: number): Match
     sentence: sentence.trim(),
     before: before.trim(),
     after: after.replace(/[.,!?)]+$/, '').trim(),
+    isQuestion: following.slice(0, after.length + 1).includes('?'),
   };
 }
 
@@ -49,17 +52,17 @@ export function getUniqueValue<Value>(values: readonly Value[]): Value | undefin
 /** An amount or duration that describes earlier work. */
 export const PAST_WORK: ContextPattern = {
   sentence:
-    /\b(?:(?:last|previous|past|recent|latest) (?:\w+ )?(?:year|month|project|client|job|gig|contract|one)s?|previously|recently|ago)\b/,
+    /\b(?:(?:last|previous|past|recent|latest) (?:\w+ )?(?:year|month|project|client|job|gig|contract|one)s?|previously|recently|ago|a similar)\b/,
   before:
-    /\b(?:(?:i|we|i've|we've|have|that|which) (?:just |once |also )?(?:\w{2,}[^e\W]ed|built|did|made|ran|led|won|wrote|sold|been)|took|spent|earned|generat(?:ed|ing)|raised|saved|grew|worth|valued)\b/,
+    /\b(?:(?:i|we|i've|we've|have|that|which) (?:just |once |also )?(?:\w{2,}[^e\W]ed|built|did|made|ran|led|won|wrote|sold|been)|came (?:in|to)|took|spent|earned|generat(?:ed|ing)|raised|saved|grew|worth|valued)\b/,
   after:
-    /^(?:ago|(?:in |of )?(?:\w+ )?(?:revenue|sales|spend|funding|earn(?:ed|ings)|arr|mrr|experience))\b/,
+    /^(?:ago|(?:\+ )?(?:in |of )?(?:\w+ )?(?:revenue|sales|spend|funding|earn(?:ed|ings)|arr|mrr|experience))\b/,
 };
 
 /** An amount or duration that covers the whole job. */
 export const TOTAL: ContextPattern = {
   before:
-    /\b(?:total|altogether|overall|all[ -]in|(?:whole|entire) (?:job|project|thing)|everything)\b/,
+    /\b(?:total|altogether|overall|all[ -]in|(?:whole|entire|full) (?:job|project|thing)|everything)\b/,
   after:
     /^(?:(?:in )?total|altogether|overall|all[ -]in|(?:from )?start to finish|end to end|for (?:everything|the (?:lot|whole)))\b/,
 };

@@ -47,7 +47,11 @@ function getUnquotedLines(text: string): string[] {
     .map((line) => line.replace(EMPHASIS_OR_EMOJI, '').replace(/\s+/g, ' ').trim());
   const forwardedLines = lines.slice(lines.findIndex((line) => FORWARD_MARKER.test(line)) + 1);
   const [unquotedText = ''] = forwardedLines.join('\n').split(QUOTE_MARKER);
-  return unquotedText.split('\n').filter((line) => !IGNORED_LINE.test(line));
+  // Slack copies the time of a message to the line below its author.
+  return unquotedText
+    .replace(/\n(?=\d\d?:\d\d(?: [AP]M)?$)/gm, ' ')
+    .split('\n')
+    .filter((line) => !IGNORED_LINE.test(line));
 }
 
 function matchChatPrefix(line: string): RegExpExecArray | undefined {

@@ -3,7 +3,7 @@ import { formatMoney } from '../moneyFormat';
 import { normalizeNumberText } from '../numberSeparators';
 import type { Amount } from '../records';
 import { findAmountMentions, type AmountMention } from './amountMentions';
-import { AMOUNT_KINDS, OFFER, type AmountKind } from './amountPatterns';
+import { AMOUNT_KINDS, DEFERRED_QUOTE, OFFER, type AmountKind } from './amountPatterns';
 import { getUniqueValue, matchesContext, TOTAL } from './matchContext';
 
 export interface OtherAmount {
@@ -24,13 +24,20 @@ interface ClassifiedMention extends AmountMention {
 
 const MAX_OTHER_AMOUNT_COUNT = 6;
 
-export function readPrice(body: string, format: MoneyFormat): PriceReading {
-  const mentions = findAmountMentions(normalizeNumberText(body), format).map((mention) => ({
+export function readPrice(
+  body: string,
+  format: MoneyFormat,
+  { hasDeliveryTime }: { hasDeliveryTime: boolean },
+): PriceReading {
+  const text = normalizeNumberText(body);
+  const mentions = findAmountMentions(text, format).map((mention) => ({
     ...mention,
     kind: AMOUNT_KINDS.find((kind) => matchesContext(kind, mention.context)),
   }));
   const gigCurrencyMentions = mentions.filter(({ currency }) => currency === format.currency);
-  const price = selectPrice(gigCurrencyMentions);
+  const price = DEFERRED_QUOTE.test(text)
+    ? undefined
+    : selectPrice(gigCurrencyMentions, hasDeliveryTime);
   const note = mentions.map((mention) => describeExclusion(mention, format)).find(Boolean);
   return {
     price,
@@ -39,12 +46,20 @@ export function readPrice(body: string, format: MoneyFormat): PriceReading {
   };
 }
 
-/** Returns the only stated total or, without one, the only candidate if it is worded as an offer. */
-function selectPrice(mentions: readonly ClassifiedMention[]): Amount | undefined {
+/**
+ * Returns the only stated total. Without a total, returns the only candidate if it is worded as an
+ * offer or the message also states a delivery time.
+ */
+function selectPrice(
+  mentions: readonly ClassifiedMention[],
+  hasDeliveryTime: boolean,
+): Amount | undefined {
   const candidates = mentions.filter(({ kind }) => kind === undefined);
   const totals = candidates.filter(({ context }) => matchesContext(TOTAL, context));
   if (totals.length > 0) return getUniqueValue(totals.map(({ amount }) => amount));
-  const hasOffer = candidates.some(({ context }) => matchesContext(OFFER, context));
+  const hasOffer = candidates.some(
+    ({ context }) => !context.isQuestion && (hasDeliveryTime || matchesContext(OFFER, context)),
+  );
   return hasOffer ? getUniqueValue(candidates.map(({ amount }) => amount)) : undefined;
 }
 
