@@ -1,0 +1,47 @@
+/** The value of a field that turns typed text into chips, such as tags or skills. */
+export interface ListInput {
+  items: readonly string[];
+  /** Typed text that is not an item yet. */
+  text: string;
+}
+
+const SEPARATOR = /[,;\n\r\t，、；،]/;
+const LEADING_MARKER = /^(?:#|[-*•]\s)\s*/;
+
+function getComparisonKey(item: string): string {
+  return item.normalize('NFC').toLowerCase();
+}
+
+function cleanItem(text: string): string {
+  return text.trim().replace(LEADING_MARKER, '').replace(/\s+/g, ' ');
+}
+
+export function hasSeparator(text: string): boolean {
+  return SEPARATOR.test(text);
+}
+
+/** Moves `text` into `items`. Only blanks and repeats are dropped: limits are for validators. */
+export function commitListText({ items, text }: ListInput): ListInput {
+  const committedItems = [...items];
+  const keys = new Set(items.map(getComparisonKey));
+  for (const item of text.replaceAll(' #', ',').split(SEPARATOR).map(cleanItem)) {
+    const key = getComparisonKey(item);
+    if (item === '' || keys.has(key)) continue;
+    keys.add(key);
+    committedItems.push(item);
+  }
+  return { items: committedItems, text: '' };
+}
+
+/** Returns the `candidates` that start with the typed text and are not items yet. */
+export function filterSuggestions(
+  { items, text }: ListInput,
+  candidates: readonly string[],
+): string[] {
+  const keys = new Set(items.map(getComparisonKey));
+  const prefix = getComparisonKey(cleanItem(text));
+  return candidates.filter((candidate) => {
+    const key = getComparisonKey(candidate);
+    return key.startsWith(prefix) && !keys.has(key);
+  });
+}
