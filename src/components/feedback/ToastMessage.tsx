@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, spacing } from '../../theme/tokens';
+import GlyphIcon from '../ui/GlyphIcon';
+import TouchTarget from '../ui/TouchTarget';
+import Typography from '../ui/Typography';
+import { useAnnouncement } from './useAnnouncement';
+
+export interface ToastContent {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+export default function ToastMessage({
+  message,
+  isError = false,
+  action,
+}: ToastContent): ReactNode {
+  useAnnouncement(message);
+  return (
+    <View style={[styles.toast, isError && styles.error]}>
+      <GlyphIcon
+        name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
+        color="onPrimary"
+      />
+      <Typography role={isError ? 'alert' : 'status'} color="onPrimary" style={styles.message}>
+        {message}
+      </Typography>
+      {action && (
+        <TouchTarget onPress={action.onPress} style={styles.action}>
+          <Typography variant="label" color="primaryTint">
+            {action.label}
+          </Typography>
+        </TouchTarget>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.text,
+    boxShadow: shadows.floating,
+  },
+  error: { backgroundColor: colors.error },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
+  action: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../theme/tokens';
+import type { FieldBinding } from '../forms/formTypes';
+import type { Option } from '../ui/options';
+import TouchTarget from '../ui/TouchTarget';
+import Typography from '../ui/Typography';
+import FieldFrame from './FieldFrame';
+
+interface Props<Value extends string> extends FieldBinding<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly Option<Value>[];
+}
+
+export default function SegmentedField<Value extends string>({
+  ref,
+  label,
+  options,
+  value,
+  onChange,
+  error,
+}: Props<Value>): ReactNode {
+  return (
+    <FieldFrame ref={ref} error={error}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.group, error !== undefined && styles.invalid]}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <TouchTarget
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, isSelected && styles.selected]}
+            >
+              <Typography
+                variant={isSelected ? 'label' : 'body'}
+                color={isSelected ? 'primary' : 'text'}
+              >
+                {option.label}
+              </Typography>
+            </TouchTarget>
+          );
+        })}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radii.field,
+  },
+  invalid: { borderColor: colors.error },
+  segment: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
+  selected: { backgroundColor: colors.primaryContainer },
+});

@@ -1,0 +1,105 @@
+import { useContext, useRef, type ReactNode } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  type TextInput as NativeTextInput,
+  type TextInputProps,
+} from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { radii, spacing } from '../../theme/tokens';
+import { FormBodyContext } from '../forms/FormBodyContext';
+import type { FieldBinding } from '../forms/formTypes';
+import FieldFrame, { type FieldNotes } from './FieldFrame';
+
+const LINE_HEIGHT = 22;
+/** Beyond this height a multiline input scrolls, so that it fits above the keyboard. */
+const MAX_MULTILINE_HEIGHT = 240;
+
+type InputProps = Pick<
+  TextInputProps,
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'autoCorrect'
+  | 'autoFocus'
+  | 'inputMode'
+  | 'onSubmitEditing'
+  | 'placeholder'
+>;
+
+export interface TextFieldProps extends FieldBinding<string>, FieldNotes, InputProps {
+  label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+  /** Makes the input multiline, with this minimum number of lines. */
+  lineCount?: number;
+  prefix?: string;
+  suffix?: string;
+}
+
+export default function TextField({
+  ref,
+  label,
+  accessibilityLabel = label,
+  value,
+  onChange,
+  onBlur,
+  onNext,
+  onSubmitEditing = onNext,
+  error,
+  warning,
+  hint,
+  lineCount,
+  prefix,
+  suffix,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const formBody = useContext(FormBodyContext);
+  const inputRef = useRef<NativeTextInput>(null);
+  const { fontScale } = useWindowDimensions();
+  const isMultiline = lineCount !== undefined;
+  const multilineStyle = isMultiline && {
+    minHeight: Math.min(lineCount * LINE_HEIGHT * fontScale + spacing.xxl, MAX_MULTILINE_HEIGHT),
+    maxHeight: MAX_MULTILINE_HEIGHT,
+    lineHeight: LINE_HEIGHT,
+    // A native multiline input grows with its text, but a textarea does not by default.
+    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
+  };
+
+  return (
+    <FieldFrame
+      ref={ref}
+      error={error}
+      warning={warning}
+      hint={hint}
+      onFocusRequest={() => inputRef.current?.focus()}
+    >
+      <TextInput
+        ref={inputRef}
+        mode="outlined"
+        label={label}
+        aria-label={accessibilityLabel}
+        aria-invalid={error !== undefined}
+        accessibilityHint={error ?? warning ?? hint}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        error={error !== undefined}
+        multiline={isMultiline}
+        enterKeyHint={onNext && 'next'}
+        onSubmitEditing={onSubmitEditing}
+        blurOnSubmit={!isMultiline && !onSubmitEditing}
+        left={prefix && <TextInput.Affix text={prefix} />}
+        right={suffix && <TextInput.Affix text={suffix} />}
+        render={formBody?.renderInput}
+        outlineStyle={styles.outline}
+        contentStyle={multilineStyle}
+        {...inputProps}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: radii.field },
+});

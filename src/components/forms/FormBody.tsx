@@ -1,0 +1,58 @@
+import { useMemo, useRef, type ElementType, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import NoticeBanner from '../feedback/NoticeBanner';
+import { FormBodyContext, type FormBodyApi } from './FormBodyContext';
+import type { FormStatus } from './formTypes';
+
+interface Props {
+  form: FormStatus;
+  children: ReactNode;
+  /** A bottom sheet passes its own scroll view and input, which track its gestures and keyboard. */
+  ScrollComponent?: ElementType;
+  renderInput?: FormBodyApi['renderInput'];
+}
+
+/** The scrolling fields of a form, below a notice when a form draft was restored. */
+export default function FormBody({
+  form,
+  children,
+  ScrollComponent = ScrollView,
+  renderInput,
+}: Props): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  const api = useMemo<FormBodyApi>(
+    () => ({
+      renderInput,
+      scrollToField: (field) => {
+        if (!contentRef.current) return;
+        field.measureLayout(contentRef.current, (_left, top) => {
+          scrollRef.current?.scrollTo({ y: Math.max(0, top - spacing.xl) });
+        });
+      },
+    }),
+    [renderInput],
+  );
+
+  return (
+    <ScrollComponent ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {form.isDraftRestored && (
+          <NoticeBanner
+            tone="info"
+            icon="history"
+            message="Your unsaved changes are back."
+            action={{ label: 'Discard', onPress: form.reset }}
+          />
+        )}
+        <FormBodyContext value={api}>{children}</FormBodyContext>
+      </View>
+    </ScrollComponent>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../theme/tokens';
+
+interface Props {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}
+
+/** The scrolling content of a screen, with the page margins. */
+export default function ScrollBody({ children, ref }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + insets.bottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+});

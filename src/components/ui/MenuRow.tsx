@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { layout } from '../../theme/layout';
+import { sizes, spacing } from '../../theme/tokens';
+import GlyphIcon, { type IconName } from './GlyphIcon';
+import TouchTarget from './TouchTarget';
+import Typography from './Typography';
+
+export interface MenuItem {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  isDestructive?: boolean;
+  /** When defined, the row is a radio button. */
+  isSelected?: boolean;
+}
+
+export default function MenuRow({
+  label,
+  onPress,
+  icon,
+  isDestructive = false,
+  isSelected,
+}: MenuItem): ReactNode {
+  return (
+    <TouchTarget
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {icon && <GlyphIcon name={icon} size={22} color={isDestructive ? 'error' : 'muted'} />}
+      <Typography
+        variant={isSelected ? 'heading' : 'bodyLarge'}
+        color={isDestructive ? 'error' : 'text'}
+        style={layout.fill}
+      >
+        {label}
+      </Typography>
+      {isSelected && <GlyphIcon name="check" size={22} color="primary" />}
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.button },
+});
