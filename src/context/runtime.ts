@@ -1,0 +1,32 @@
+import { findById } from '../rules/collections';
+import type { Services } from '../services/Services';
+import { createFormDraftStore, type FormDraftStore } from '../storage/formDraftStore';
+import { createWorkspaceStore, type WorkspaceStore } from '../storage/workspaceStore';
+
+/** The long-lived objects of one app instance. */
+export interface Runtime {
+  services: Services;
+  store: WorkspaceStore;
+  formDrafts: FormDraftStore;
+  /** `store.dispatch`, followed by the cleanup that its result requires. */
+  dispatch: WorkspaceStore['dispatch'];
+}
+
+export function createRuntime(services: Services): Runtime {
+  const store = createWorkspaceStore(services);
+  const formDrafts = createFormDraftStore(services.storage);
+
+  const dispatch: Runtime['dispatch'] = async (rule, input) => {
+    const result = await store.dispatch(rule, input);
+    if (result.ok) {
+      const { gigs } = result.change.after;
+      formDrafts.removeOrphans((gigId) => findById(gigs, gigId) !== undefined);
+    } else if (result.error.code === 'save_conflict') {
+      // Adopts the revision of the other browser tab, so that a retry can succeed.
+      await store.load();
+    }
+    return result;
+  };
+
+  return { services, store, formDrafts, dispatch };
+}

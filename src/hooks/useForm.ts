@@ -1,0 +1,128 @@
+import { useRef, useState } from 'react';
+import type {
+  FieldBinding,
+  FieldHandle,
+  FormFields,
+  FormStatus,
+} from '../components/forms/formTypes';
+import type { FormResult } from '../rules/forms/formResult';
+import type { FormDraftKey } from '../storage/formDraftStore';
+import type { DispatchResult } from '../storage/workspaceStore';
+import { useFormValues } from './useFormValues';
+
+interface FormOptions<Values, Output> {
+  /** JSON values, never null, with their keys in display order. */
+  initialValues: Values;
+  parse: (values: Values) => FormResult<Values, Output>;
+  /** When set, unsaved input survives navigation and process termination. */
+  draftKey?: FormDraftKey;
+  /** Shows every error from the start, instead of after a blur or a submit. */
+  showsAllErrors?: boolean;
+}
+
+interface SubmitOptions<Output, Value> {
+  /** Resolves to undefined when the user cancels. */
+  save: (output: Output) => Promise<DispatchResult<Value> | undefined>;
+  onSaved: (result: Extract<DispatchResult<Value>, { ok: true }>) => void;
+}
+
+export interface Form<Values, Output> extends FormFields<Values>, FormStatus {
+  result: FormResult<Values, Output>;
+  isSubmitting: boolean;
+  focusField: (name: keyof Values) => void;
+  /**
+   * Focuses the first invalid field, or saves. Calls during a save are ignored, and so are calls
+   * after a successful one until `reset`, so a double tap creates one record.
+   */
+  submit: <Value>(options: SubmitOptions<Output, Value>) => Promise<void>;
+}
+
+export function useForm<Values extends object, Output>({
+  initialValues,
+  parse,
+  draftKey,
+  showsAllErrors = false,
+}: FormOptions<Values, Output>): Form<Values, Output> {
+  const { values, changes, isDraftRestored, setValues, resetValues, markSaved } = useFormValues(
+    initialValues,
+    draftKey,
+  );
+  const [fieldHandles] = useState(() => new Map<keyof Values, FieldHandle | null>());
+  const [touchedNames, setTouchedNames] = useState<ReadonlySet<keyof Values>>(new Set());
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [submitError, setSubmitError] = useState<string>();
+  const isLockedRef = useRef(false);
+
+  const fieldNames = Object.keys(initialValues) as (keyof Values)[];
+  const result = parse(values);
+
+  function focusField(name: keyof Values): void {
+    fieldHandles.get(name)?.focus();
+  }
+
+  function bindField<Name extends keyof Values>(
+    name: Name,
+    nextName?: keyof Values,
+  ): FieldBinding<Values[Name]> {
+    const showsError = showsAllErrors || touchedNames.has(name);
+    return {
+      value: values[name],
+      error: showsError && !result.ok ? result.errors[name] : undefined,
+      onChange: (value) => {
+        const patch: Partial<Values> = {};
+        patch[name] = value;
+        setValues(patch);
+      },
+      onBlur: () => {
+        if (name in changes) setTouchedNames((names) => new Set(names).add(name));
+      },
+      onNext: nextName === undefined ? undefined : () => focusField(nextName),
+      ref: (handle) => {
+        fieldHandles.set(name, handle);
+      },
+    };
+  }
+
+  async function submit<Value>({ save, onSaved }: SubmitOptions<Output, Value>): Promise<void> {
+    if (isLockedRef.current) return;
+    if (!result.ok) {
+      setTouchedNames(new Set(fieldNames));
+      const invalidName = fieldNames.find((name) => result.errors[name] !== undefined);
+      if (invalidName !== undefined) focusField(invalidName);
+      return;
+    }
+
+    isLockedRef.current = true;
+    setIsSubmitting(true);
+    setSubmitError(undefined);
+    const saveResult = await save(result.value);
+    setIsSubmitting(false);
+    if (saveResult?.ok) {
+      markSaved();
+      onSaved(saveResult);
+    } else {
+      isLockedRef.current = false;
+      setSubmitError(saveResult?.error.message);
+    }
+  }
+
+  function reset(): void {
+    isLockedRef.current = false;
+    resetValues();
+    setTouchedNames(new Set());
+    setSubmitError(undefined);
+  }
+
+  return {
+    values,
+    result,
+    isSubmitting,
+    submitError,
+    isDraftRestored,
+    setValues,
+    bindField,
+    focusField,
+    submit,
+    reset,
+  };
+}
