@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import FormScaffold from '../components/forms/FormScaffold';
+import GigFormFields from '../components/gigs/GigFormFields';
+import ButtonRow from '../components/layout/ButtonRow';
+import { useLocale } from '../components/LocaleContext';
+import ActionButton from '../components/ui/ActionButton';
+import { useProfile } from '../context/useProfile';
+import { useWorkspace } from '../context/WorkspaceContext';
+import { useSaveGig } from '../hooks/gigs/useSaveGig';
+import { useActions } from '../hooks/useActions';
+import { useForm } from '../hooks/useForm';
+import { useInitialFocus } from '../hooks/useInitialFocus';
+import type { WorkspaceScreenProps } from '../navigation/routes';
+import { findById } from '../rules/collections';
+import { createDefaultGigFields, createGigFormValues, parseGigForm } from '../rules/forms/gigForm';
+import { isCurrencyLocked } from '../rules/gigs/gigRules';
+import { publishGig } from '../rules/gigs/gigStatusRules';
+import { getMostUsedTags } from '../search/tags';
+import { layout } from '../theme/layout';
+
+export default function GigEditorScreen({
+  navigation,
+  route,
+}: WorkspaceScreenProps<'GigEditor'>): ReactNode {
+  const { gigId, focusField } = route.params ?? {};
+  const gig = useWorkspace((workspace) => findById(workspace.gigs, gigId));
+  const tagSuggestions = useWorkspace((workspace) => getMostUsedTags(workspace.gigs));
+  const profile = useProfile();
+  const locale = useLocale();
+  const saveGig = useSaveGig(gig);
+  const { runAction } = useActions();
+
+  const form = useForm({
+    initialValues: createGigFormValues(gig ?? createDefaultGigFields(profile.currency), locale),
+    parse: (values) => parseGigForm(values, locale),
+    draftKey: { form: 'gig', gigId },
+  });
+  useInitialFocus(form.focusField, focusField);
+
+  // Publishing is a second save, so the gig remains a draft when the plan limit blocks it.
+  function submitGig({ shouldPublish }: { shouldPublish: boolean }): Promise<void> {
+    return form.submit({
+      save: saveGig,
+      onSaved: ({ value: savedGigId }) => {
+        if (gig) navigation.goBack();
+        else navigation.replace('GigDetail', { gigId: savedGigId });
+        if (shouldPublish)
+          void runAction(publishGig, { gigId: savedGigId }, { message: 'Gig published' });
+      },
+    });
+  }
+
+  const isDraft = !gig || gig.status === 'draft';
+  return (
+    <FormScaffold
+      title={gig ? 'Edit gig' : 'New gig'}
+      onBack={navigation.goBack}
+      form={form}
+      footer={
+        <ButtonRow>
+          <ActionButton
+            variant={isDraft ? 'tonal' : 'primary'}
+            label={isDraft ? 'Save as Draft' : 'Save'}
+            isBusy={form.isSubmitting}
+            onPress={() => submitGig({ shouldPublish: false })}
+            style={layout.grow}
+          />
+          {isDraft && (
+            <ActionButton
+              label="Publish"
+              isBusy={form.isSubmitting}
+              onPress={() => submitGig({ shouldPublish: true })}
+              style={layout.grow}
+            />
+          )}
+        </ButtonRow>
+      }
+    >
+      <GigFormFields
+        form={form}
+        isNewGig={!gig}
+        isCurrencyLocked={gig !== undefined && isCurrencyLocked(gig)}
+        tagSuggestions={tagSuggestions}
+      />
+    </FormScaffold>
+  );
+}

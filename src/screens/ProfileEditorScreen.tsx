@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import ScreenHeader from '../components/layout/ScreenHeader';
+import type { WorkspaceScreenProps } from '../navigation/routes';
+
+export default function ProfileEditorScreen({
+  navigation,
+  route,
+}: WorkspaceScreenProps<'ProfileEditor'>): ReactNode {
+  return <ScreenHeader title={route.name} onBack={navigation.goBack} />;
+}
