@@ -31,3 +31,6 @@ export const LIMITS = {
   savedSearchName: { min: 1, max: 40 },
   searchQuery: { min: 0, max: 200 },
 } as const satisfies Record<string, Bounds>;
+
+/** No input accepts more UTF-16 code units than this: laying them out would block the UI thread. */
+export const MAX_INPUT_LENGTH = 20_000;

@@ -1,4 +1,5 @@
 import { normalizeDigits } from './integers';
+import { MAX_INPUT_LENGTH } from './limits';
 import type { MoneyFormat } from './money';
 import { readApplicantName } from './pitchText/applicantName';
 import { readContactNote } from './pitchText/contactNote';
@@ -19,8 +20,7 @@ export interface PitchTextReading {
   notes: string[];
 }
 
-// These limits bound the time for which a paste blocks the JavaScript thread.
-const MAX_TEXT_LENGTH = 20_000;
+/** Bounds the time for which a paste blocks the JavaScript thread. */
 const MAX_NUMBER_COUNT = 300;
 
 const TOO_LONG_READING: PitchTextReading = {
@@ -30,7 +30,7 @@ const TOO_LONG_READING: PitchTextReading = {
 
 /** Extracts pitch fields from an English email, chat message or proposal. */
 export function readPitchText(text: string, format: MoneyFormat): PitchTextReading {
-  if (text.length > MAX_TEXT_LENGTH) return TOO_LONG_READING;
+  if (text.length > MAX_INPUT_LENGTH) return TOO_LONG_READING;
   const message = parseMessage(text);
   const numberCount = normalizeDigits(message.body).match(/\d+/g)?.length ?? 0;
   if (numberCount > MAX_NUMBER_COUNT) return TOO_LONG_READING;

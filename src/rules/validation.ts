@@ -1,6 +1,6 @@
 import { isCurrencyCode } from './currencies';
 import type { FieldErrors } from './forms/formResult';
-import type { Bounds } from './limits';
+import { MAX_INPUT_LENGTH, type Bounds } from './limits';
 import { formatCount } from './plural';
 import type { CurrencyCode } from './records';
 
@@ -34,6 +34,17 @@ export function validateText(
   return trimmedLength === 0 ? requiredMessage : `Use at least ${bounds.min} characters.`;
 }
 
+/** Returns a user-facing error when `text` is too long to be inserted into an input. */
+export function validateInputLength(text: string): string | undefined {
+  if (text.length <= MAX_INPUT_LENGTH) return undefined;
+  return `Not pasted, because it is over ${MAX_INPUT_LENGTH} characters. Copy a shorter part.`;
+}
+
+/** Returns the first `characterCount` code points of `text`. */
+export function truncateText(text: string, characterCount: number): string {
+  return Array.from(text).slice(0, characterCount).join('');
+}
+
 export function validateInteger(value: number, bounds: Bounds): string | undefined {
   if (Number.isInteger(value) && value >= bounds.min && value <= bounds.max) return undefined;
   return `Enter a whole number from ${bounds.min} to ${bounds.max}.`;
@@ -46,7 +57,7 @@ export function validateCurrency(currency: CurrencyCode): string | undefined {
 /** Quotes `text` for an error message, abbreviated to `MAX_QUOTED_LENGTH` code points. */
 export function quoteText(text: string): string {
   if (countCharacters(text) <= MAX_QUOTED_LENGTH) return `“${text}”`;
-  return `“${Array.from(text).slice(0, MAX_QUOTED_LENGTH).join('')}…”`;
+  return `“${truncateText(text, MAX_QUOTED_LENGTH)}…”`;
 }
 
 /** Returns a user-facing error that names the first invalid item, or the excess item count. */

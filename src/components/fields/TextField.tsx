@@ -1,4 +1,4 @@
-import { useContext, useRef, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactNode } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -7,6 +7,7 @@ import {
   type TextInputProps,
 } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { validateInputLength } from '../../rules/validation';
 import { radii, spacing } from '../../theme/tokens';
 import { FormBodyContext } from '../forms/FormBodyContext';
 import type { FieldBinding } from '../forms/formTypes';
@@ -46,7 +47,7 @@ export default function TextField({
   onBlur,
   onNext,
   onSubmitEditing = onNext,
-  error,
+  error: validationError,
   warning,
   hint,
   lineCount,
@@ -57,6 +58,8 @@ export default function TextField({
   const formBody = useContext(FormBodyContext);
   const inputRef = useRef<NativeTextInput>(null);
   const { fontScale } = useWindowDimensions();
+  const [lengthError, setLengthError] = useState<string>();
+  const error = lengthError ?? validationError;
   const isMultiline = lineCount !== undefined;
   const multilineStyle = isMultiline && {
     minHeight: Math.min(lineCount * LINE_HEIGHT * fontScale + spacing.xxl, MAX_MULTILINE_HEIGHT),
@@ -65,6 +68,17 @@ export default function TextField({
     // A native multiline input grows with its text, but a textarea does not by default.
     ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
   };
+
+  function handleTextChange(text: string): void {
+    const message = validateInputLength(text);
+    setLengthError(message);
+    if (message === undefined) onChange(text);
+  }
+
+  function handleBlur(): void {
+    setLengthError(undefined);
+    onBlur?.();
+  }
 
   return (
     <FieldFrame
@@ -82,8 +96,8 @@ export default function TextField({
         aria-invalid={error !== undefined}
         accessibilityHint={error ?? warning ?? hint}
         value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
+        onChangeText={handleTextChange}
+        onBlur={handleBlur}
         error={error !== undefined}
         multiline={isMultiline}
         enterKeyHint={onNext && 'next'}
