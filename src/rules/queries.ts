@@ -1,5 +1,5 @@
 import { groupByKey, memoizeByIdentity } from './collections';
-import { formatCount } from './plural';
+import { formatCount, formatList } from './plural';
 import type { Agreement, Id, Message, Milestone, Pitch } from './records';
 import type { Workspace } from './workspace';
 
@@ -86,7 +86,6 @@ export function formatGigRecordCounts(workspace: Workspace, gigId: Id): string {
     agreements.length > 0 && formatCount(agreements.length, 'agreement'),
     milestones.length > 0 && formatCount(milestones.length, 'milestone'),
     messages.length > 0 && formatCount(messages.length, 'message'),
-  ].filter(Boolean);
-  if (phrases.length <= 1) return phrases.join('');
-  return `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}`;
+  ];
+  return formatList(phrases.filter((phrase) => phrase !== false));
 }

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useShowToast } from '../../components/feedback/ToastContext';
+import type { FormFields } from '../../components/forms/formTypes';
+import { useServices } from '../../context/WorkspaceContext';
+import type { PitchFormValues } from '../../rules/forms/pitchForm';
+import {
+  createPitchPaste,
+  isPasteEdit,
+  mergeClipboardText,
+  type PitchPaste,
+} from '../../rules/forms/pitchPaste';
+import type { MoneyFormat } from '../../rules/money';
+import { validateInputLength } from '../../rules/validation';
+
+const EMPTY_CLIPBOARD_MESSAGE = 'Nothing to paste. Copy the pitch first, and allow pasting.';
+
+interface PitchPasting {
+  /** Undefined while the message is empty. */
+  paste: PitchPaste | undefined;
+  pasteFromClipboard: () => Promise<void>;
+  changeMessage: (message: string) => void;
+}
+
+/** Fills the pitch form from the clipboard, or from text pasted into the message field. */
+export function usePitchPaste(
+  { values, setValues }: FormFields<PitchFormValues>,
+  format: MoneyFormat,
+): PitchPasting {
+  const { clipboard } = useServices();
+  const showToast = useShowToast();
+  const [paste, setPaste] = useState<PitchPaste>();
+  if (paste && values.message === '') setPaste(undefined);
+
+  function fillFromMessage(message: string): void {
+    const nextPaste = createPitchPaste(message, values, paste, format);
+    setValues({ ...nextPaste.patch, message });
+    setPaste(nextPaste);
+  }
+
+  async function pasteFromClipboard(): Promise<void> {
+    // A denied permission rejects in browsers and resolves to '' on iOS.
+    const text = await clipboard.readText().catch(() => '');
+    const message = mergeClipboardText(text, values, paste);
+    const error = text.trim() === '' ? EMPTY_CLIPBOARD_MESSAGE : validateInputLength(message);
+    if (error) showToast({ message: error, isError: true });
+    else fillFromMessage(message);
+  }
+
+  function changeMessage(message: string): void {
+    if (isPasteEdit(values.message, message)) fillFromMessage(message);
+    else setValues({ message });
+  }
+
+  return { paste, pasteFromClipboard, changeMessage };
+}

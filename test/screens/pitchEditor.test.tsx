@@ -1,0 +1,210 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { addDays, getLocalDate } from '../../src/rules/dates';
+import { buildGig, buildWorkspace, NOW } from '../support/builders';
+import {
+  fillField,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  selectDate,
+} from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+
+const FERN_PITCH =
+  'Three concepts for $450, ready in 2 weeks. We ask for a $100 deposit.\n\nThanks,\nFern Studio\nhello@fern.example';
+
+async function navigateToEditor() {
+  await pressButton(/Logo for a corner café/);
+  await pressButton('Add pitch');
+}
+
+async function openEditor() {
+  const app = await renderApp({ workspace: buildWorkspace({ gigs: [buildGig()] }) });
+  await navigateToEditor();
+  return {
+    ...app,
+    readPitches: async () => (await app.readWorkspace()).pitches,
+    pasteText: async (text: string) => {
+      await app.services.clipboard.writeText(text);
+      await pressButton('Paste a pitch');
+    },
+  };
+}
+
+function getFieldText(label: string) {
+  return screen.getByLabelText(label).props.value;
+}
+
+describe('pasting', () => {
+  test('fills the name, contact, price and days', async () => {
+    const { pasteText, readPitches } = await openEditor();
+    await pasteText(FERN_PITCH);
+    await pressButton('Save');
+
+    expect(await readPitches()).toMatchObject([
+      {
+        applicantName: 'Fern Studio',
+        contactNote: 'hello@fern.example',
+        price: '450',
+        days: 14,
+        message: FERN_PITCH,
+        receivedAt: NOW,
+      },
+    ]);
+  });
+
+  test('says what it filled', async () => {
+    const { pasteText } = await openEditor();
+    await pasteText('$450, 2 weeks');
+
+    expect(screen.getByText(/^Filled price and days\./)).toBeOnTheScreen();
+  });
+
+  test('into the message field fills the same fields', async () => {
+    await openEditor();
+    await fillField('Message', FERN_PITCH);
+
+    expect(getFieldText('Proposed price')).toBe('450');
+  });
+
+  test('is not triggered by typing', async () => {
+    await openEditor();
+    for (const text of ['$', '$4', '$45']) await fillField('Message', text);
+
+    expect(getFieldText('Proposed price')).toBe('');
+  });
+
+  test('never replaces a typed field', async () => {
+    const { pasteText } = await openEditor();
+    await fillField('Proposed price', '500');
+    await pasteText(FERN_PITCH);
+
+    expect(getFieldText('Proposed price')).toBe('500');
+  });
+
+  test('twice keeps a typed message', async () => {
+    const { pasteText } = await openEditor();
+    await fillField('Message', 'Forwarded');
+    await pasteText('$450, 2 weeks');
+    await pasteText('Thanks again');
+
+    expect(getFieldText('Message')).toBe('Forwarded\n\n$450, 2 weeks\n\nThanks again');
+  });
+
+  test('another pitch leaves nothing of the first', async () => {
+    const { pasteText } = await openEditor();
+    await pasteText(FERN_PITCH);
+    await pasteText('$380, 5 days');
+
+    expect(['Applicant name', 'Proposed price', 'Message'].map(getFieldText)).toEqual([
+      '',
+      '380',
+      '$380, 5 days',
+    ]);
+  });
+
+  test('offers other amounts as chips', async () => {
+    const { pasteText } = await openEditor();
+    await pasteText(FERN_PITCH);
+    await pressButton('Use $100 deposit as the price');
+
+    expect(getFieldText('Proposed price')).toBe('100');
+  });
+
+  test('says that an hourly rate is not a price', async () => {
+    const { pasteText } = await openEditor();
+    await pasteText('My rate is $40/hour');
+
+    expect(screen.getByText(/hourly rate/)).toBeOnTheScreen();
+  });
+
+  test('an empty clipboard says what to do', async () => {
+    const { pasteText } = await openEditor();
+    await pasteText('');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Nothing to paste/);
+  });
+
+  test('2,600 characters stay in the field, flagged as 600 too long', async () => {
+    const { pasteText } = await openEditor();
+    await pasteText('x'.repeat(2600));
+
+    expect(getFieldText('Message')).toHaveLength(2600);
+    expect(screen.getByRole('alert')).toHaveTextContent(/^600 characters too long/);
+  });
+
+  test('an overlong message is shortened in one tap', async () => {
+    const { pasteText } = await openEditor();
+    await pasteText('😀'.repeat(2600));
+    await pressButton('Shorten to fit');
+
+    expect(getFieldText('Message')).toBe('😀'.repeat(2000));
+  });
+
+  test('1 MB is refused and the field keeps its text', async () => {
+    await openEditor();
+    await fillField('Message', 'Hello');
+    await fillField('Message', '$1, '.repeat(250_000));
+
+    expect(getFieldText('Message')).toBe('Hello');
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Not pasted/);
+  });
+});
+
+describe('recording', () => {
+  test('Mine fills in the profile name', async () => {
+    await openEditor();
+    await pressControl('radio', 'Mine');
+
+    expect(getFieldText('Applicant name')).toBe('Robin Vale');
+  });
+
+  test('stores an earlier arrival date', async () => {
+    const { pasteText, readPitches } = await openEditor();
+    await pasteText(FERN_PITCH);
+    await selectDate('Received on', addDays(getLocalDate(NOW), -3));
+    await pressButton('Save');
+
+    expect(await readPitches()).toMatchObject([{ receivedAt: '2027-01-05T12:00:00.000Z' }]);
+  });
+
+  test('refuses a future arrival date', async () => {
+    const { pasteText } = await openEditor();
+    await pasteText(FERN_PITCH);
+    await selectDate('Received on', '2027-02-01');
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose today or an earlier date.');
+  });
+
+  test('Save and add another leaves an empty editor open', async () => {
+    const { pasteText, readPitches } = await openEditor();
+    await pasteText(FERN_PITCH);
+    await pressButton('Save and add another');
+
+    expect(await readPitches()).toHaveLength(1);
+    expect(['Applicant name', 'Message'].map(getFieldText)).toEqual(['', '']);
+  });
+
+  test('a second tap on Save while storage is slow creates one pitch', async () => {
+    const { pasteText, readPitches, services } = await openEditor();
+    await pasteText(FERN_PITCH);
+    const { setItem } = services.storage;
+    services.storage.setItem = (key, value) =>
+      new Promise((resolve) => setTimeout(() => resolve(setItem(key, value)), 1000));
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save and add another');
+    await flushUpdates(10_000);
+
+    expect(await readPitches()).toHaveLength(1);
+  });
+
+  test('unsaved input is restored after a restart', async () => {
+    const { restartApp } = await openEditor();
+    await fillField('Applicant name', 'Fern Stu');
+    await restartApp();
+    await navigateToEditor();
+
+    expect(getFieldText('Applicant name')).toBe('Fern Stu');
+  });
+});
