@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 import type { TextInputProps } from 'react-native-paper';
 
 export interface FormBodyApi {
-  scrollToField: (field: View) => void;
+  scrollToField: (field: Pick<View, 'measureLayout'>) => void;
   renderInput: TextInputProps['render'];
 }
 

@@ -9,6 +9,8 @@ interface Props {
   header?: ReactNode;
   /** Stays above the keyboard. */
   footer?: ReactNode;
+  /** Covers the screen, outside its keyboard avoidance, and hides it from screen readers. */
+  overlay?: ReactNode;
   background?: 'page' | 'surface';
   children: ReactNode;
 }
@@ -20,6 +22,7 @@ interface Props {
 export default function ScreenScaffold({
   header,
   footer,
+  overlay,
   background = 'page',
   children,
 }: Props): ReactNode {
@@ -31,15 +34,20 @@ export default function ScreenScaffold({
     paddingRight: insets.right,
   };
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the bottom inset that FooterBar adds.
-      keyboardVerticalOffset={footer ? -insets.bottom : 0}
-      style={[layout.fill, frameStyle]}
-    >
-      {header}
-      <View style={[layout.fill, layout.centeredColumn]}>{children}</View>
-      {footer ? <FooterBar>{footer}</FooterBar> : null}
-    </KeyboardAvoidingView>
+    <View style={layout.fill}>
+      <KeyboardAvoidingView
+        aria-hidden={Boolean(overlay)}
+        collapsable={false}
+        behavior="padding"
+        // The keyboard covers the bottom inset that FooterBar adds.
+        keyboardVerticalOffset={footer ? -insets.bottom : 0}
+        style={[layout.fill, frameStyle]}
+      >
+        {header}
+        <View style={[layout.fill, layout.centeredColumn]}>{children}</View>
+        {footer ? <FooterBar>{footer}</FooterBar> : null}
+      </KeyboardAvoidingView>
+      {overlay}
+    </View>
   );
 }
