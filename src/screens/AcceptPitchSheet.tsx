@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useLocale } from '../components/LocaleContext';
+import TermsSheet from '../components/terms/TermsSheet';
+import { useNow } from '../context/useNow';
+import { useDispatch, useWorkspace } from '../context/WorkspaceContext';
+import { useTermsForm } from '../hooks/agreements/useTermsForm';
+import { useActions } from '../hooks/useActions';
+import { useOpenPremium } from '../hooks/useOpenPremium';
+import { acceptPitch } from '../rules/agreements/termsRules';
+import { findById } from '../rules/collections';
+import { createTermsFormValuesFromPitch } from '../rules/forms/termsForm';
+import { formatAcceptanceSummary, getDeadlineSuggestion } from '../rules/forms/termsGuidance';
+import { getGigPitches } from '../rules/queries';
+import type { Gig, Id, Pitch } from '../rules/records';
+
+interface Props {
+  pitchId: Id;
+  onClose: () => void;
+}
+
+interface FormProps {
+  pitch: Pitch;
+  gig: Gig;
+  onClose: () => void;
+}
+
+export default function AcceptPitchSheet({ pitchId, onClose }: Props): ReactNode {
+  const pitch = useWorkspace((workspace) => findById(workspace.pitches, pitchId));
+  const gig = useWorkspace((workspace) => findById(workspace.gigs, pitch?.gigId));
+  if (!pitch || !gig) return null;
+  return <AcceptPitchForm key={pitchId} pitch={pitch} gig={gig} onClose={onClose} />;
+}
+
+function AcceptPitchForm({ pitch, gig, onClose }: FormProps): ReactNode {
+  const gigPitches = useWorkspace((workspace) => getGigPitches(workspace, gig.id));
+  const now = useNow();
+  const dispatch = useDispatch();
+  const openPremium = useOpenPremium();
+  const { showUndoToast } = useActions();
+  const format = { locale: useLocale(), currency: gig.currency };
+
+  const form = useTermsForm({
+    initialValues: createTermsFormValuesFromPitch(pitch, gig, format),
+    draftKey: { form: 'acceptPitch', gigId: gig.id, recordId: pitch.id },
+    applicantName: pitch.direction === 'incoming' ? pitch.applicantName : undefined,
+    savedMilestones: [],
+    format,
+  });
+
+  function confirmTerms(): Promise<void> {
+    return form.submit({
+      save: async (terms) => {
+        const result = await dispatch(acceptPitch, { ...terms, pitchId: pitch.id });
+        if (result.ok || result.error.code !== 'active_gig_limit') return result;
+        openPremium();
+        return undefined;
+      },
+      onSaved: ({ change }) => {
+        onClose();
+        showUndoToast('Agreement created', change);
+      },
+    });
+  }
+
+  return (
+    <TermsSheet
+      title="Agree terms"
+      summary={formatAcceptanceSummary(pitch, gig, gigPitches)}
+      form={form}
+      deadlineSuggestion={getDeadlineSuggestion(pitch.days, now, format.locale)}
+      submitLabel="Confirm"
+      onSubmit={confirmTerms}
+      onClose={onClose}
+    />
+  );
+}
