@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { layout } from '../../theme/layout';
-import { sizes, spacing } from '../../theme/tokens';
+import { colors, sizes, spacing } from '../../theme/tokens';
 import GlyphIcon, { type IconName } from './GlyphIcon';
 import TouchTarget from './TouchTarget';
 import Typography from './Typography';
@@ -11,6 +11,7 @@ export interface MenuItem {
   onPress: () => void;
   icon?: IconName;
   isDestructive?: boolean;
+  isBusy?: boolean;
   /** When defined, the row is a radio button. */
   isSelected?: boolean;
 }
@@ -20,6 +21,7 @@ export default function MenuRow({
   onPress,
   icon,
   isDestructive = false,
+  isBusy = false,
   isSelected,
 }: MenuItem): ReactNode {
   return (
@@ -27,6 +29,7 @@ export default function MenuRow({
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isSelected}
+      aria-busy={isBusy}
       onPress={onPress}
       style={styles.row}
     >
@@ -39,6 +42,7 @@ export default function MenuRow({
         {label}
       </Typography>
       {isSelected && <GlyphIcon name="check" size={22} color="primary" />}
+      {isBusy && <ActivityIndicator color={colors.primary} aria-hidden />}
     </TouchTarget>
   );
 }
