@@ -29,7 +29,7 @@ export default function ToastMessage({
       </Typography>
       {action && (
         <TouchTarget onPress={action.onPress} style={styles.action}>
-          <Typography variant="label" color="primaryTint">
+          <Typography variant="label" color={isError ? 'onPrimary' : 'primaryTint'}>
             {action.label}
           </Typography>
         </TouchTarget>
