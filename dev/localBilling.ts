@@ -1,7 +1,8 @@
 import moment from 'moment';
 
+import type { Offer } from '../src/rules/premium/offer';
 import type { Entitlement, Timestamp } from '../src/rules/records';
-import type { BillingService, Offer } from '../src/services/BillingService';
+import type { BillingService } from '../src/services/BillingService';
 import type { Clock } from '../src/services/Services';
 
 const TRIAL_DAY_COUNT = 7;

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '../components/ui/GlyphIcon';
 import TabIcon from '../components/ui/TabIcon';
+import { useEntitlementRefresh } from '../hooks/premium/useEntitlementRefresh';
 import AgreementListScreen from '../screens/AgreementListScreen';
 import GigListScreen from '../screens/GigListScreen';
 import ProfileOverviewScreen from '../screens/ProfileOverviewScreen';
@@ -22,6 +23,7 @@ function createTabOptions(icon: IconName): BottomTabNavigationOptions {
 
 export default function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
+  useEntitlementRefresh();
   return (
     <Tabs.Navigator
       screenOptions={{

@@ -1,12 +1,5 @@
+import type { Offer } from '../rules/premium/offer';
 import type { Entitlement } from '../rules/records';
-
-export interface Offer {
-  productId: string;
-  period: 'month' | 'year';
-  /** Formatted by the store, such as `$4.99`. */
-  price: string;
-  trialEligible: boolean;
-}
 
 export type PurchaseResult =
   { ok: true; entitlement: Entitlement } | { ok: false; reason: 'cancelled' | 'refused' };
