@@ -1,5 +1,5 @@
 import { groupByKey, memoizeByIdentity } from './collections';
-import { formatCount, formatList } from './plural';
+import { formatRecordCounts } from './recordCounts';
 import type { Agreement, Id, Message, Milestone, Pitch } from './records';
 import type { Workspace } from './workspace';
 
@@ -81,11 +81,10 @@ export function getGigRecords(workspace: Workspace, gigId: Id): GigRecords {
 /** Returns the non-zero counts of `getGigRecords`, such as `2 pitches and 1 agreement`, or ''. */
 export function formatGigRecordCounts(workspace: Workspace, gigId: Id): string {
   const { pitches, agreements, milestones, messages } = getGigRecords(workspace, gigId);
-  const phrases = [
-    pitches.length > 0 && formatCount(pitches.length, 'pitch', 'pitches'),
-    agreements.length > 0 && formatCount(agreements.length, 'agreement'),
-    milestones.length > 0 && formatCount(milestones.length, 'milestone'),
-    messages.length > 0 && formatCount(messages.length, 'message'),
-  ];
-  return formatList(phrases.filter((phrase) => phrase !== false));
+  return formatRecordCounts({
+    pitches: pitches.length,
+    agreements: agreements.length,
+    milestones: milestones.length,
+    messages: messages.length,
+  });
 }

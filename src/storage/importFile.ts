@@ -13,6 +13,11 @@ const BYTE_ORDER_MARK = /^\uFEFF/;
 export type ImportFileResult =
   { ok: true; records: ExportedRecords } | { ok: false; message: string };
 
+/** Returns whether `readImportFile` would reject a file that holds `text` for its size. */
+export function exceedsImportLimit(text: string): boolean {
+  return new TextEncoder().encode(text).byteLength > MAX_IMPORT_BYTE_COUNT;
+}
+
 /** Reads and validates a whole export file. Never rejects. */
 export async function readImportFile(file: PickedFile): Promise<ImportFileResult> {
   if (file.byteCount > MAX_IMPORT_BYTE_COUNT) {

@@ -1,0 +1,35 @@
+import { useRuntime, useWorkspace } from '../../context/WorkspaceContext';
+import { deletePaymentLink } from '../../rules/profile/profileRules';
+import type { Id, PaymentLink } from '../../rules/records';
+import type { FormDraftKey } from '../../storage/formDraftStore';
+import { useActions } from '../useActions';
+
+interface PaymentLinks {
+  /** Sorted by `sortIndex`. */
+  links: readonly PaymentLink[];
+  deleteLink: (linkId: Id) => Promise<void>;
+}
+
+export function getLinkDraftKey(linkId: Id | undefined): FormDraftKey {
+  return { form: 'paymentLink', recordId: linkId };
+}
+
+export function usePaymentLinks(): PaymentLinks {
+  const links = useWorkspace((workspace) => workspace.paymentLinks);
+  const { formDrafts } = useRuntime();
+  const { runAction } = useActions();
+
+  function deleteLink(linkId: Id): Promise<void> {
+    const onSuccess = (): void => formDrafts.remove(getLinkDraftKey(linkId));
+    return runAction(
+      deletePaymentLink,
+      { linkId },
+      { message: 'Link deleted', canUndo: true, onSuccess },
+    );
+  }
+
+  return {
+    links: [...links].sort((first, second) => first.sortIndex - second.sortIndex),
+    deleteLink,
+  };
+}
