@@ -143,3 +143,12 @@ export function buildAgreedWorkspace(overrides: Partial<Workspace> = {}): Worksp
     ...overrides,
   });
 }
+
+/** Returns a workspace with an active gig that has a brief and two pending pitches. */
+export function buildPitchedWorkspace(gigOverrides: Partial<Gig> = {}): Workspace {
+  const brief = 'We open in March and need a logo and two menu boards.';
+  return buildWorkspace({
+    gigs: [buildGig({ brief, ...gigOverrides })],
+    pitches: [buildPitch(), buildPitch({ id: 'pitch-2', applicantName: 'Inkwell Signs' })],
+  });
+}
