@@ -40,3 +40,9 @@ export function findById<Item extends { id: Id }>(
 export function haveSameItems(first: readonly unknown[], second: readonly unknown[]): boolean {
   return first.length === second.length && first.every((item, index) => item === second[index]);
 }
+
+/** Orders by code unit, which is chronological for calendar dates and timestamps. */
+export function compareStrings(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

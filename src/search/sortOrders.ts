@@ -1,5 +1,5 @@
 import { compareAmounts } from '../rules/amounts';
-import { groupByKey } from '../rules/collections';
+import { compareStrings, groupByKey } from '../rules/collections';
 import { isOpenForPitches } from '../rules/pitches/replyStatus';
 import { getAgreementMessages, getAgreementMilestones, getGigAgreements } from '../rules/queries';
 import type { CurrencyCode, Gig, GigSortOrder, GigStatus, Timestamp } from '../rules/records';
@@ -19,11 +19,6 @@ export const SORT_ORDER_LABELS: Readonly<Record<GigSortOrder, string>> = {
 export type BaseSortOrder = Exclude<GigSortOrder, 'best_match'>;
 
 const STATUS_ORDER: readonly GigStatus[] = ['active', 'agreed', 'draft', 'completed', 'archived'];
-
-function compareStrings(first: string, second: string): number {
-  if (first < second) return -1;
-  return first > second ? 1 : 0;
-}
 
 function sortByStatus(entries: readonly GigEntry[]): GigEntry[] {
   const entriesByStatus = groupByKey(entries, (entry) => entry.gig.status);

@@ -1,3 +1,4 @@
+import { compareStrings } from '../collections';
 import { addDays, getLocalDate } from '../dates';
 import type { CalendarDate, Id, Timestamp } from '../records';
 import type { Workspace } from '../workspace';
@@ -29,11 +30,6 @@ function listDeadlines({ gigs, agreements }: Workspace): DueItem[] {
     }));
 }
 
-function compareDueDates(first: DueItem, second: DueItem): number {
-  if (first.dueDate === second.dueDate) return 0;
-  return first.dueDate < second.dueDate ? -1 : 1;
-}
-
 /** Returns the items due on or after `startDate`, earliest first. */
 export function listDueItems(workspace: Workspace, startDate: CalendarDate): DueItem[] {
   const deadlines = listDeadlines(workspace);
@@ -45,7 +41,7 @@ export function listDueItems(workspace: Workspace, startDate: CalendarDate): Due
   });
   return [...deadlines, ...milestones]
     .filter((item) => item.dueDate >= startDate)
-    .sort(compareDueDates);
+    .sort((first, second) => compareStrings(first.dueDate, second.dueDate));
 }
 
 /** Returns the items due today or tomorrow in local time, earliest first. */
