@@ -2,12 +2,14 @@ import { findById } from '../rules/collections';
 import type { Services } from '../services/Services';
 import { createFormDraftStore, type FormDraftStore } from '../storage/formDraftStore';
 import { createWorkspaceStore, type WorkspaceStore } from '../storage/workspaceStore';
+import { createReminderSync, type ReminderSync } from './reminderSync';
 
 /** The long-lived objects of one app instance. */
 export interface Runtime {
   services: Services;
   store: WorkspaceStore;
   formDrafts: FormDraftStore;
+  reminderSync: ReminderSync;
   /** `store.dispatch`, followed by the cleanup that its result requires. */
   dispatch: WorkspaceStore['dispatch'];
 }
@@ -15,6 +17,7 @@ export interface Runtime {
 export function createRuntime(services: Services): Runtime {
   const store = createWorkspaceStore(services);
   const formDrafts = createFormDraftStore(services.storage);
+  const reminderSync = createReminderSync(services, store);
 
   const dispatch: Runtime['dispatch'] = async (rule, input) => {
     const result = await store.dispatch(rule, input);
@@ -28,5 +31,5 @@ export function createRuntime(services: Services): Runtime {
     return result;
   };
 
-  return { services, store, formDrafts, dispatch };
+  return { services, store, formDrafts, reminderSync, dispatch };
 }

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useReminders } from '../hooks/reminders/useReminders';
 import AgreementDetailScreen from '../screens/AgreementDetailScreen';
 import GigDetailScreen from '../screens/GigDetailScreen';
 import GigEditorScreen from '../screens/GigEditorScreen';
@@ -17,6 +18,7 @@ import TabNavigator from './TabNavigator';
 const Stack = createNativeStackNavigator<WorkspaceParamList>();
 
 export default function WorkspaceNavigator(): ReactNode {
+  useReminders();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
