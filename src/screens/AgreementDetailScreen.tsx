@@ -1,10 +1,109 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import AgreementHeading from '../components/agreements/AgreementHeading';
+import CompletionButton from '../components/agreements/CompletionButton';
+import DetailSection from '../components/agreements/DetailSection';
+import MessageSection from '../components/agreements/MessageSection';
+import MilestoneSection from '../components/agreements/MilestoneSection';
+import TermsCard from '../components/agreements/TermsCard';
+import ShareTextDialog from '../components/dialogs/ShareTextDialog';
+import MissingRecordView from '../components/layout/MissingRecordView';
 import ScreenHeader from '../components/layout/ScreenHeader';
+import ScreenScaffold from '../components/layout/ScreenScaffold';
+import ScrollBody from '../components/layout/ScrollBody';
+import { useLocale } from '../components/LocaleContext';
+import ActionButton from '../components/ui/ActionButton';
+import IconButton from '../components/ui/IconButton';
+import { useNow } from '../context/useNow';
+import { useWorkspace } from '../context/WorkspaceContext';
+import { useAgreementActions } from '../hooks/agreements/useAgreementActions';
+import { useMilestoneActions } from '../hooks/agreements/useMilestoneActions';
+import { useTextSharing } from '../hooks/useTextSharing';
 import type { WorkspaceScreenProps } from '../navigation/routes';
+import { findById } from '../rules/collections';
+import { getAgreementMessages, getAgreementMilestones } from '../rules/queries';
+import { formatTermsText } from '../rules/shareText';
 
 export default function AgreementDetailScreen({
   navigation,
   route,
 }: WorkspaceScreenProps<'AgreementDetail'>): ReactNode {
-  return <ScreenHeader title={route.name} onBack={navigation.goBack} />;
+  const { agreementId } = route.params;
+  const agreement = useWorkspace((workspace) => findById(workspace.agreements, agreementId));
+  const gig = useWorkspace((workspace) => findById(workspace.gigs, agreement?.gigId));
+  const milestones = useWorkspace((workspace) => getAgreementMilestones(workspace, agreementId));
+  const messages = useWorkspace((workspace) => getAgreementMessages(workspace, agreementId));
+  const now = useNow();
+  const locale = useLocale();
+  const actions = useAgreementActions(agreementId);
+  const milestoneActions = useMilestoneActions(agreementId, milestones);
+  const { copyText, shareText } = useTextSharing();
+  const [isSharing, setIsSharing] = useState(false);
+
+  if (!agreement || !gig) {
+    return <MissingRecordView recordName="agreement" onBack={navigation.goBack} />;
+  }
+
+  const isEditable = agreement.status === 'in_progress';
+  return (
+    <ScreenScaffold
+      header={
+        <ScreenHeader
+          onBack={navigation.goBack}
+          actions={
+            <IconButton
+              icon="share-variant-outline"
+              label="Share terms"
+              onPress={() => setIsSharing(true)}
+            />
+          }
+        />
+      }
+      footer={
+        isEditable && (
+          <CompletionButton milestones={milestones} onPress={actions.requestCompletion} />
+        )
+      }
+    >
+      <ScrollBody>
+        <AgreementHeading
+          agreement={agreement}
+          gigTitle={gig.title}
+          now={now}
+          onOpenGig={() => actions.openGig(gig.id)}
+        />
+        <DetailSection title="Terms">
+          <TermsCard agreement={agreement} />
+        </DetailSection>
+        <MilestoneSection
+          milestones={milestones}
+          currency={agreement.currency}
+          now={now}
+          isEditable={isEditable}
+          actions={milestoneActions}
+        />
+        <MessageSection
+          messages={messages}
+          isEditable={isEditable}
+          onAdd={() => navigation.navigate('MessageEditor', { agreementId })}
+          onDelete={actions.removeMessage}
+        />
+        {isEditable && (
+          <ActionButton
+            variant="dangerText"
+            label="Cancel agreement"
+            onPress={actions.requestCancellation}
+          />
+        )}
+      </ScrollBody>
+      {isSharing && (
+        <ShareTextDialog
+          title="Share terms"
+          text={formatTermsText({ gig, agreement, milestones }, locale)}
+          onCopy={copyText}
+          onShare={shareText}
+          onDismiss={() => setIsSharing(false)}
+        />
+      )}
+    </ScreenScaffold>
+  );
 }

@@ -1,0 +1,23 @@
+import { formatShortDate } from '../dateFormat';
+import { countDaysBetween, getLocalDate } from '../dates';
+import { formatCount } from '../plural';
+import type { CalendarDate } from '../records';
+import type { RuleContext } from '../rule';
+
+export interface DueStatus {
+  urgency: 'overdue' | 'soon' | 'later';
+  label: string;
+}
+
+/** `dueDate` is overdue once that day has ended in the time zone of the device. */
+export function getDueStatus(
+  dueDate: CalendarDate,
+  format: Pick<RuleContext, 'now' | 'locale'>,
+): DueStatus {
+  const dayCount = countDaysBetween(getLocalDate(format.now), dueDate);
+  if (dayCount < 0)
+    return { urgency: 'overdue', label: `${formatCount(-dayCount, 'day')} overdue` };
+  if (dayCount === 0) return { urgency: 'soon', label: 'Due today' };
+  if (dayCount === 1) return { urgency: 'soon', label: 'Due tomorrow' };
+  return { urgency: 'later', label: `Due ${formatShortDate(dueDate, format)}` };
+}
