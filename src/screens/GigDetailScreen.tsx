@@ -1,10 +1,61 @@
 import type { ReactNode } from 'react';
-import ScreenHeader from '../components/layout/ScreenHeader';
+import CoachPanel from '../components/coach/CoachPanel';
+import ShareTextDialog from '../components/dialogs/ShareTextDialog';
+import GigDetailFooter from '../components/gigDetail/GigDetailFooter';
+import GigDetailHeader from '../components/gigDetail/GigDetailHeader';
+import GigSummary from '../components/gigDetail/GigSummary';
+import MissingRecordView from '../components/layout/MissingRecordView';
+import ScreenScaffold from '../components/layout/ScreenScaffold';
+import PitchList from '../components/pitches/PitchList';
+import { useNow } from '../context/useNow';
+import { useWorkspace } from '../context/WorkspaceContext';
+import { useAcceptPitchSheet } from '../hooks/agreements/useAcceptPitchSheet';
+import { useCoach } from '../hooks/gigDetail/useCoach';
+import { useGigActions } from '../hooks/gigDetail/useGigActions';
+import { usePitchActions } from '../hooks/pitches/usePitchActions';
+import { useShareTextDialog } from '../hooks/useShareTextDialog';
 import type { WorkspaceScreenProps } from '../navigation/routes';
+import { findById } from '../rules/collections';
+import { getGigPitches } from '../rules/queries';
+import AcceptPitchSheet from './AcceptPitchSheet';
 
 export default function GigDetailScreen({
   navigation,
   route,
 }: WorkspaceScreenProps<'GigDetail'>): ReactNode {
-  return <ScreenHeader title={route.name} onBack={navigation.goBack} />;
+  const { gigId } = route.params;
+  const gig = useWorkspace((workspace) => findById(workspace.gigs, gigId));
+  const pitches = useWorkspace((workspace) => getGigPitches(workspace, gigId));
+  const now = useNow();
+  const coach = useCoach(gigId, now);
+  const { acceptingPitchId, openSheet, closeSheet } = useAcceptPitchSheet();
+  const { shareDialogProps, openShareDialog } = useShareTextDialog();
+  const { gigActions, isSaving } = useGigActions(gigId, openShareDialog);
+  const pitchActions = usePitchActions(openSheet, openShareDialog);
+
+  if (!gig) return <MissingRecordView recordName="gig" onBack={navigation.goBack} />;
+  return (
+    <ScreenScaffold
+      header={
+        <GigDetailHeader status={gig.status} actions={gigActions} onBack={navigation.goBack} />
+      }
+      footer={<GigDetailFooter status={gig.status} actions={gigActions} isSaving={isSaving} />}
+      overlay={
+        acceptingPitchId !== null && (
+          <AcceptPitchSheet pitchId={acceptingPitchId} onClose={closeSheet} />
+        )
+      }
+    >
+      <PitchList gig={gig} pitches={pitches} now={now} actions={pitchActions}>
+        <GigSummary gig={gig} now={now} onTagPress={gigActions.searchTag} />
+        <CoachPanel
+          prompts={coach.prompts}
+          isCollapsible={pitches.length > 0}
+          onOpen={coach.openTarget}
+          onDismiss={coach.dismissPrompt}
+        />
+      </PitchList>
+      {shareDialogProps && <ShareTextDialog {...shareDialogProps} />}
+    </ScreenScaffold>
+  );
 }

@@ -1,10 +1,68 @@
 import type { ReactNode } from 'react';
-import ScreenHeader from '../components/layout/ScreenHeader';
+import ShareTextDialog from '../components/dialogs/ShareTextDialog';
+import MissingRecordView from '../components/layout/MissingRecordView';
+import ScreenScaffold from '../components/layout/ScreenScaffold';
+import ScrollBody from '../components/layout/ScrollBody';
+import PitchDetailFooter from '../components/pitches/PitchDetailFooter';
+import PitchDetailHeader from '../components/pitches/PitchDetailHeader';
+import PitchReplyButton from '../components/pitches/PitchReplyButton';
+import PitchSummary from '../components/pitches/PitchSummary';
+import PitchTextCard from '../components/pitches/PitchTextCard';
+import IconButton from '../components/ui/IconButton';
+import { useNow } from '../context/useNow';
+import { useWorkspace } from '../context/WorkspaceContext';
+import { useAcceptPitchSheet } from '../hooks/agreements/useAcceptPitchSheet';
+import { usePitchActions } from '../hooks/pitches/usePitchActions';
+import { useShareTextDialog } from '../hooks/useShareTextDialog';
+import { useTextSharing } from '../hooks/useTextSharing';
 import type { WorkspaceScreenProps } from '../navigation/routes';
+import { findById } from '../rules/collections';
+import AcceptPitchSheet from './AcceptPitchSheet';
 
 export default function PitchDetailScreen({
   navigation,
   route,
 }: WorkspaceScreenProps<'PitchDetail'>): ReactNode {
-  return <ScreenHeader title={route.name} onBack={navigation.goBack} />;
+  const pitch = useWorkspace((workspace) => findById(workspace.pitches, route.params.pitchId));
+  const gig = useWorkspace((workspace) => findById(workspace.gigs, pitch?.gigId));
+  const now = useNow();
+  const { copyText } = useTextSharing();
+  const { acceptingPitchId, openSheet, closeSheet } = useAcceptPitchSheet();
+  const { shareDialogProps, openShareDialog } = useShareTextDialog();
+  const actions = usePitchActions(openSheet, openShareDialog);
+
+  if (!pitch || !gig) return <MissingRecordView recordName="pitch" onBack={navigation.goBack} />;
+  return (
+    <ScreenScaffold
+      header={
+        <PitchDetailHeader pitch={pitch} gig={gig} actions={actions} onBack={navigation.goBack} />
+      }
+      footer={<PitchDetailFooter pitch={pitch} gig={gig} actions={actions} />}
+      overlay={
+        acceptingPitchId !== null && (
+          <AcceptPitchSheet pitchId={acceptingPitchId} onClose={closeSheet} />
+        )
+      }
+    >
+      <ScrollBody>
+        <PitchSummary pitch={pitch} gig={gig} now={now} />
+        <PitchTextCard
+          title="Contact note"
+          text={pitch.contactNote}
+          action={
+            <IconButton
+              icon="content-copy"
+              color="primary"
+              label="Copy contact"
+              onPress={() => copyText(pitch.contactNote)}
+            />
+          }
+        />
+        <PitchTextCard title="Message" text={pitch.message} />
+        <PitchTextCard title="Private note" text={pitch.privateNote} />
+        <PitchReplyButton pitch={pitch} gig={gig} actions={actions} />
+      </ScrollBody>
+      {shareDialogProps && <ShareTextDialog {...shareDialogProps} />}
+    </ScreenScaffold>
+  );
 }

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { canDecidePitch, canFollowUpPitch, canReopenPitch } from '../../rules/pitches/pitchState';
+import { spacing } from '../../theme/tokens';
+import ActionButton from '../ui/ActionButton';
+import type { PitchControlProps } from './pitchActions';
+import ShortlistButton from './ShortlistButton';
+
+export default function PitchRowButtons({ pitch, gig, actions }: PitchControlProps): ReactNode {
+  const { applicantName, status, direction } = pitch;
+  const canDecide = canDecidePitch(pitch, gig);
+  return (
+    <View style={styles.row}>
+      {canDecide && <ShortlistButton pitch={pitch} onToggle={actions.toggleShortlist} />}
+      <View style={styles.buttons}>
+        {canFollowUpPitch(pitch, gig) && (
+          <ActionButton
+            isCompact
+            variant="text"
+            label="Follow up"
+            accessibilityLabel={`Follow up as ${applicantName}`}
+            onPress={() => actions.shareFollowUp(pitch, gig)}
+          />
+        )}
+        {canDecide && (
+          <>
+            <ActionButton
+              isCompact
+              variant="mutedText"
+              label="Decline"
+              accessibilityLabel={`Decline ${applicantName}`}
+              onPress={() => actions.declinePitch(pitch)}
+            />
+            <ActionButton
+              isCompact
+              variant="tonal"
+              label="Accept"
+              accessibilityLabel={`Accept ${applicantName}`}
+              onPress={() => actions.acceptPitch(pitch)}
+            />
+          </>
+        )}
+        {status === 'declined' && direction === 'incoming' && (
+          <ActionButton
+            isCompact
+            variant="text"
+            label="Reply"
+            accessibilityLabel={`Reply to ${applicantName}`}
+            onPress={() => actions.shareDecline(pitch, gig)}
+          />
+        )}
+        {canReopenPitch(pitch, gig) && (
+          <ActionButton
+            isCompact
+            variant="text"
+            label="Reopen"
+            accessibilityLabel={`Reopen ${applicantName}`}
+            onPress={() => actions.reopenPitch(pitch)}
+          />
+        )}
+        {status === 'accepted' && (
+          <ActionButton
+            isCompact
+            variant="tonal"
+            label="Open agreement"
+            accessibilityLabel={`Open agreement for ${applicantName}`}
+            onPress={() => actions.openAgreement(pitch)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  buttons: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+});

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useDialogs } from '../../components/dialogs/DialogContext';
+import type { GigActions } from '../../components/gigDetail/gigActions';
+import { useLocale } from '../../components/LocaleContext';
+import { useRuntime } from '../../context/WorkspaceContext';
+import { findById } from '../../rules/collections';
+import { deleteGig, duplicateGig } from '../../rules/gigs/gigRules';
+import { archiveGig, publishGig, restoreGig } from '../../rules/gigs/gigStatusRules';
+import { findAgreementInProgress, formatGigRecordCounts } from '../../rules/queries';
+import type { Id } from '../../rules/records';
+import type { Rule } from '../../rules/rule';
+import { formatGigText } from '../../rules/shareText';
+import { useActions } from '../useActions';
+import type { OpenShareDialog } from '../useShareTextDialog';
+import { useWorkspaceNavigation } from '../useWorkspaceNavigation';
+import { useOpenGigAgreement } from './useOpenGigAgreement';
+
+interface GigActionsState {
+  gigActions: GigActions;
+  /** True while Publish or Restore is being saved. */
+  isSaving: boolean;
+}
+
+export function useGigActions(gigId: Id, openShareDialog: OpenShareDialog): GigActionsState {
+  const { store } = useRuntime();
+  const navigation = useWorkspaceNavigation();
+  const locale = useLocale();
+  const { runAction } = useActions();
+  const { requestConfirmation } = useDialogs();
+  const openGigAgreement = useOpenGigAgreement();
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function changeStatus(rule: Rule<{ gigId: Id }>, message: string): Promise<void> {
+    setIsSaving(true);
+    await runAction(rule, { gigId }, { message });
+    setIsSaving(false);
+  }
+
+  function openDuplicate(duplicateId: Id): void {
+    if (navigation.isFocused()) navigation.replace('GigDetail', { gigId: duplicateId });
+  }
+
+  function shareGig(): void {
+    const gig = findById(store.getState().gigs, gigId);
+    if (gig) openShareDialog({ title: 'Share as text', text: formatGigText(gig, locale) });
+  }
+
+  async function requestArchive(): Promise<void> {
+    const agreement = findAgreementInProgress(store.getState(), gigId);
+    if (!agreement) {
+      await runAction(archiveGig, { gigId }, { message: 'Gig archived', canUndo: true });
+      return;
+    }
+    const isConfirmed = await requestConfirmation({
+      title: 'Archive this gig?',
+      message: `This cancels your agreement with ${agreement.counterparty}, and can’t be undone. You can still read the agreement afterwards.`,
+      confirmLabel: 'Archive',
+      cancelLabel: 'Keep agreement',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await runAction(archiveGig, { gigId }, { message: 'Gig archived and agreement cancelled' });
+  }
+
+  async function requestDeletion(): Promise<void> {
+    const recordCounts = formatGigRecordCounts(store.getState(), gigId);
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this gig?',
+      message: recordCounts
+        ? `This also deletes its ${recordCounts}. It can’t be undone.`
+        : 'This can’t be undone.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    // Navigates before the save, so the screen never renders without its gig.
+    navigation.popToTop();
+    await runAction(deleteGig, { gigId }, { message: 'Gig deleted' });
+  }
+
+  const gigActions: GigActions = {
+    editGig: () => navigation.navigate('GigEditor', { gigId }),
+    publishGig: () => changeStatus(publishGig, 'Gig published'),
+    restoreGig: () => changeStatus(restoreGig, 'Restored as a draft'),
+    duplicateGig: () =>
+      runAction(duplicateGig, { gigId }, { message: 'Draft copy made', onSuccess: openDuplicate }),
+    shareGig,
+    archiveGig: requestArchive,
+    deleteGig: requestDeletion,
+    addPitch: () => navigation.navigate('PitchEditor', { gigId }),
+    openAgreement: () => openGigAgreement(gigId),
+    searchTag: (tag) => navigation.popTo('Tabs', { screen: 'Gigs', params: { tag } }),
+  };
+  return { gigActions, isSaving };
+}

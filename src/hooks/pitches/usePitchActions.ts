@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { useLocale } from '../../components/LocaleContext';
+import type { PitchActions } from '../../components/pitches/pitchActions';
+import { useProfile } from '../../context/useProfile';
+import {
+  declinePitch,
+  deletePitch,
+  reopenPitch,
+  setPitchShortlisted,
+} from '../../rules/pitches/pitchRules';
+import type { Id } from '../../rules/records';
+import { formatDeclineText, formatFollowUpText } from '../../rules/shareText';
+import { useOpenGigAgreement } from '../gigDetail/useOpenGigAgreement';
+import { useActions } from '../useActions';
+import type { OpenShareDialog } from '../useShareTextDialog';
+import { useWorkspaceNavigation } from '../useWorkspaceNavigation';
+
+/** The result is stable while both arguments are, so an unchanged row does not re-render. */
+export function usePitchActions(
+  openAcceptSheet: (pitchId: Id) => void,
+  openShareDialog: OpenShareDialog,
+): PitchActions {
+  const navigation = useWorkspaceNavigation();
+  const locale = useLocale();
+  const { displayName } = useProfile();
+  const { runAction } = useActions();
+  const openGigAgreement = useOpenGigAgreement();
+
+  return useMemo<PitchActions>(
+    () => ({
+      openPitch: ({ id }) => navigation.navigate('PitchDetail', { pitchId: id }),
+      editPitch: ({ id, gigId }) => navigation.navigate('PitchEditor', { gigId, pitchId: id }),
+      toggleShortlist: ({ id, shortlisted }) =>
+        runAction(setPitchShortlisted, { pitchId: id, shortlisted: !shortlisted }),
+      acceptPitch: ({ id }) => openAcceptSheet(id),
+      declinePitch: ({ id }) =>
+        runAction(declinePitch, { pitchId: id }, { message: 'Pitch declined', canUndo: true }),
+      reopenPitch: ({ id }) =>
+        runAction(reopenPitch, { pitchId: id }, { message: 'Pitch reopened' }),
+      deletePitch: ({ id, gigId }) => {
+        // Navigates before the save, so Pitch detail never renders without its pitch.
+        navigation.popTo('GigDetail', { gigId });
+        void runAction(deletePitch, { pitchId: id }, { message: 'Pitch deleted', canUndo: true });
+      },
+      openAgreement: ({ gigId }) => openGigAgreement(gigId),
+      shareDecline: (pitch, gig) =>
+        openShareDialog({
+          title: 'Courteous decline',
+          text: formatDeclineText(gig, pitch, displayName),
+        }),
+      shareFollowUp: (pitch, gig) =>
+        openShareDialog({ title: 'Follow up', text: formatFollowUpText(gig, pitch, locale) }),
+    }),
+    [
+      navigation,
+      locale,
+      displayName,
+      runAction,
+      openGigAgreement,
+      openAcceptSheet,
+      openShareDialog,
+    ],
+  );
+}

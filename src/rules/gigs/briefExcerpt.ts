@@ -1,0 +1,20 @@
+import { countCharacters } from '../validation';
+
+const MAX_UNFOLDED_LENGTH = 240;
+const MAX_UNFOLDED_LINE_COUNT = 5;
+const EXCERPT_LENGTH = 140;
+const EXCERPT_LINE_COUNT = 3;
+/** Bounded, so that text without spaces, such as Chinese, keeps most of its excerpt. */
+const TRAILING_PARTIAL_WORD = /\s\S{0,20}$/;
+
+/** Returns the start of a long `brief`, or undefined when it is short enough to show whole. */
+export function getBriefExcerpt(brief: string): string | undefined {
+  const lines = brief.split('\n');
+  if (countCharacters(brief) <= MAX_UNFOLDED_LENGTH && lines.length <= MAX_UNFOLDED_LINE_COUNT) {
+    return undefined;
+  }
+  const firstLines = lines.slice(0, EXCERPT_LINE_COUNT).join('\n');
+  const prefix = [...firstLines].slice(0, EXCERPT_LENGTH).join('');
+  const excerpt = prefix === firstLines ? prefix : prefix.replace(TRAILING_PARTIAL_WORD, '');
+  return `${excerpt.trimEnd()}…`;
+}
