@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sumAmounts } from '../../src/rules/amounts';
 import { addDays } from '../../src/rules/dates';
 import {
