@@ -1,38 +1,128 @@
-import type { ReactNode } from 'react';
-import ScreenHeader from '../components/layout/ScreenHeader';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import GigFilterBar from '../components/gigList/GigFilterBar';
+import GigFiltersDialog from '../components/gigList/GigFiltersDialog';
+import GigListHeader, { type GigListDialog } from '../components/gigList/GigListHeader';
+import type { GigCriteria } from '../components/gigList/gigListTypes';
+import GigResultList from '../components/gigList/GigResultList';
+import GigSearchField from '../components/gigList/GigSearchField';
+import NewGigButton from '../components/gigList/NewGigButton';
+import NoGigsView from '../components/gigList/NoGigsView';
+import ResultSummaryBar from '../components/gigList/ResultSummaryBar';
+import SearchSuggestions from '../components/gigList/SearchSuggestions';
 import ScreenScaffold from '../components/layout/ScreenScaffold';
-import VirtualList from '../components/layout/VirtualList';
-import IconButton from '../components/ui/IconButton';
-import SurfaceCard from '../components/ui/SurfaceCard';
-import Typography from '../components/ui/Typography';
+import { useProfile } from '../context/useProfile';
 import { useWorkspace } from '../context/WorkspaceContext';
+import { isBlankQuery, useGigCriteria } from '../hooks/gigList/useGigCriteria';
+import { useGigResults } from '../hooks/gigList/useGigResults';
+import { useSearchFocus } from '../hooks/gigList/useSearchFocus';
 import type { TabScreenProps } from '../navigation/routes';
+import type { Id } from '../rules/records';
+import { EMPTY_FILTERS } from '../search/filters';
+import { formatTagQuery, getMostUsedTags } from '../search/tags';
+import { layout } from '../theme/layout';
+import SavedSearchesDialog from './SavedSearchesDialog';
 
-export default function GigListScreen({ navigation }: TabScreenProps<'Gigs'>): ReactNode {
+export default function GigListScreen({ navigation, route }: TabScreenProps<'Gigs'>): ReactNode {
+  const { criteria, replaceCriteria, setQuery, setFilters, setOrder } = useGigCriteria();
+  const results = useGigResults(criteria);
+  const searchFocus = useSearchFocus();
+  const profile = useProfile();
   const gigs = useWorkspace((workspace) => workspace.gigs);
+  const savedSearches = useWorkspace((workspace) => workspace.savedSearches);
+  const [openDialog, setOpenDialog] = useState<GigListDialog | null>(null);
+
+  // The parameter is cleared once applied, so that navigating to the same tag applies it again.
+  const routeTag = route.params?.tag;
+  useEffect(() => {
+    if (routeTag === undefined) return;
+    replaceCriteria({ query: formatTagQuery(routeTag), filters: EMPTY_FILTERS });
+    navigation.setParams({ tag: undefined });
+  }, [routeTag, replaceCriteria, navigation]);
+
+  const openGig = useCallback(
+    (gigId: Id) => {
+      Keyboard.dismiss();
+      navigation.navigate('GigDetail', { gigId });
+    },
+    [navigation],
+  );
+
+  function openGigEditor(): void {
+    Keyboard.dismiss();
+    navigation.navigate('GigEditor');
+  }
+
+  function openSearch(search: GigCriteria): void {
+    searchFocus.dismissKeyboard();
+    replaceCriteria(search);
+  }
+
+  function searchTag(tag: string): void {
+    searchFocus.dismissKeyboard();
+    setQuery(formatTagQuery(tag));
+  }
+
+  if (results.isWorkspaceEmpty) return <NoGigsView onCreate={openGigEditor} />;
+
+  const { isFocused, isCompact } = searchFocus;
+  const isQueryValid = results.queryError === undefined;
   return (
-    <ScreenScaffold
-      header={
-        <ScreenHeader
-          title="Gigs"
-          actions={
-            <IconButton
-              icon="plus"
-              label="New gig"
-              onPress={() => navigation.navigate('GigEditor')}
-            />
-          }
+    <ScreenScaffold>
+      <View testID="gig-list-screen" onLayout={searchFocus.handleLayout} style={layout.fill}>
+        {!isCompact && <GigListHeader onOpenDialog={setOpenDialog} />}
+        <GigSearchField
+          value={criteria.query}
+          error={results.queryError}
+          isFocused={isFocused}
+          onChange={setQuery}
+          onFocus={searchFocus.handleFocus}
+          onBlur={searchFocus.handleBlur}
+          onSubmit={searchFocus.dismissKeyboard}
         />
-      }
-    >
-      <VirtualList
-        data={gigs}
-        renderItem={({ item }) => (
-          <SurfaceCard onPress={() => navigation.navigate('GigDetail', { gigId: item.id })}>
-            <Typography>{item.title}</Typography>
-          </SurfaceCard>
+        {isFocused && isBlankQuery(criteria.query) && (
+          <SearchSuggestions
+            savedSearches={savedSearches}
+            tags={getMostUsedTags(gigs)}
+            onOpenSearch={openSearch}
+            onSelectTag={searchTag}
+          />
         )}
-      />
+        {isQueryValid && !isCompact && (
+          <GigFilterBar filters={criteria.filters} counts={results} onChange={setFilters} />
+        )}
+        {isQueryValid && (
+          <ResultSummaryBar
+            results={results}
+            onChangeOrder={setOrder}
+            onClearFilters={() => setFilters(EMPTY_FILTERS)}
+          />
+        )}
+        <GigResultList
+          results={results}
+          onOpenGig={openGig}
+          onChangeQuery={setQuery}
+          onChangeFilters={setFilters}
+        />
+        {!isCompact && <NewGigButton onPress={openGigEditor} />}
+      </View>
+      {openDialog === 'filters' && (
+        <GigFiltersDialog
+          filters={criteria.filters}
+          defaultCurrency={profile.currency}
+          resultCount={results.gigs.length}
+          onChange={setFilters}
+          onDismiss={() => setOpenDialog(null)}
+        />
+      )}
+      {openDialog === 'savedSearches' && (
+        <SavedSearchesDialog
+          criteria={criteria}
+          isQueryValid={isQueryValid}
+          onOpen={openSearch}
+          onDismiss={() => setOpenDialog(null)}
+        />
+      )}
     </ScreenScaffold>
   );
 }

@@ -14,7 +14,11 @@ import {
 } from '../validation';
 
 /** Either bound may be null. */
-function validateAmountRange({ currency, min, max }: BudgetFilter): FieldErrors<BudgetFilter> {
+export function validateAmountRange({
+  currency,
+  min,
+  max,
+}: BudgetFilter): FieldErrors<BudgetFilter> {
   if (!isCurrencyCode(currency)) return { currency: validateCurrency(currency) };
   const minError = min === null ? undefined : validateAmount(min, currency);
   const maxError = max === null ? undefined : validateAmount(max, currency);

@@ -1,0 +1,73 @@
+import { memo, useCallback, type ReactNode } from 'react';
+import { getAttributeFilters } from '../../rules/gigs/gigFilters';
+import { CATEGORY_LABELS, GIG_STATUS_LABELS } from '../../rules/labels';
+import {
+  GIG_CATEGORIES,
+  GIG_STATUSES,
+  type GigCategory,
+  type GigFilters,
+  type GigStatus,
+} from '../../rules/records';
+import { CATEGORY_ICONS } from '../gigs/categoryIcons';
+import { useLocale } from '../LocaleContext';
+import ChipButton from '../ui/ChipButton';
+import { createOptions } from '../ui/options';
+import ChipScrollRow from './ChipScrollRow';
+import FacetChipRow from './FacetChipRow';
+import type { GigResults } from './gigListTypes';
+
+const STATUS_OPTIONS = createOptions(GIG_STATUSES, GIG_STATUS_LABELS);
+const CATEGORY_OPTIONS = createOptions(GIG_CATEGORIES, CATEGORY_LABELS);
+
+interface Props {
+  filters: GigFilters;
+  counts: Pick<GigResults, 'statusCounts' | 'categoryCounts'>;
+  onChange: (filters: GigFilters) => void;
+}
+
+/** The status and category chips, and one removable chip for each other enabled filter. */
+export default memo(function GigFilterBar({ filters, counts, onChange }: Props): ReactNode {
+  const attributeFilters = getAttributeFilters(filters, useLocale());
+  const setStatuses = useCallback(
+    (statuses: readonly GigStatus[]) => onChange({ ...filters, statuses }),
+    [filters, onChange],
+  );
+  const setCategories = useCallback(
+    (categories: readonly GigCategory[]) => onChange({ ...filters, categories }),
+    [filters, onChange],
+  );
+
+  return (
+    <>
+      <FacetChipRow
+        label="Filter by status"
+        options={STATUS_OPTIONS}
+        counts={counts.statusCounts}
+        selectedValues={filters.statuses}
+        onChange={setStatuses}
+      />
+      <FacetChipRow
+        label="Filter by category"
+        options={CATEGORY_OPTIONS}
+        counts={counts.categoryCounts}
+        icons={CATEGORY_ICONS}
+        selectedValues={filters.categories}
+        onChange={setCategories}
+      />
+      {attributeFilters.length > 0 && (
+        <ChipScrollRow label="Other filters">
+          {attributeFilters.map(({ label, remainingFilters }) => (
+            <ChipButton
+              key={label}
+              variant="tonal"
+              icon="close"
+              label={label}
+              accessibilityLabel={`Remove filter ${label}`}
+              onPress={() => onChange(remainingFilters)}
+            />
+          ))}
+        </ChipScrollRow>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { hasFilters } from '../../rules/gigs/gigFilters';
+import type { GigFilters } from '../../rules/records';
+import { quoteText } from '../../rules/validation';
+import EmptyState from '../feedback/EmptyState';
+import ActionButton from '../ui/ActionButton';
+import type { GigResults } from './gigListTypes';
+import HiddenMatchButtons from './HiddenMatchButtons';
+
+const FILTERED_STATE = {
+  icon: 'filter-outline',
+  title: 'No gigs match these filters',
+  message: 'Turn a filter off, or see what they are hiding.',
+} as const;
+
+const ARCHIVED_STATE = {
+  icon: 'archive-outline',
+  title: 'Only in Archived',
+  message: 'Archived gigs stay out of this list until you ask for them.',
+} as const;
+
+interface Props {
+  results: GigResults;
+  onChangeQuery: (query: string) => void;
+  onChangeFilters: (filters: GigFilters) => void;
+}
+
+/** Explains why a workspace that has gigs lists none, and offers the change that lists some. */
+export default function NoResultsView({
+  results,
+  onChangeQuery,
+  onChangeFilters,
+}: Props): ReactNode {
+  const { criteria, queryError, hiddenGroups } = results;
+  if (queryError === undefined && hiddenGroups.length > 0) {
+    return (
+      <EmptyState
+        tone="neutral"
+        {...(hasFilters(criteria.filters) ? FILTERED_STATE : ARCHIVED_STATE)}
+      >
+        <HiddenMatchButtons
+          variant="tonal"
+          groups={hiddenGroups}
+          onChangeFilters={onChangeFilters}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      tone="neutral"
+      icon="magnify"
+      title={queryError === undefined ? 'No matches' : 'This search is too long'}
+      message={
+        queryError === undefined
+          ? `No gig matches ${quoteText(criteria.query.trim())}. Check the spelling, or try fewer words.`
+          : 'Keep just the few words that you remember best.'
+      }
+    >
+      <ActionButton
+        isCompact
+        variant="tonal"
+        label="Start over"
+        onPress={() => onChangeQuery('')}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { hasFilters } from '../../rules/gigs/gigFilters';
+import { formatCount } from '../../rules/plural';
+import type { GigSortOrder } from '../../rules/records';
+import { layout } from '../../theme/layout';
+import ActionButton from '../ui/ActionButton';
+import SortButton from '../ui/SortButton';
+import Typography from '../ui/Typography';
+import type { GigResults } from './gigListTypes';
+
+interface Props {
+  results: GigResults;
+  onChangeOrder: (order: GigSortOrder) => void;
+  onClearFilters: () => void;
+}
+
+export default function ResultSummaryBar({
+  results,
+  onChangeOrder,
+  onClearFilters,
+}: Props): ReactNode {
+  const { gigs, criteria, orderOptions } = results;
+  return (
+    <View style={[layout.spreadRow, layout.pageMargin]}>
+      <View style={[layout.wrapRow, layout.shrink]}>
+        <Typography aria-live="polite" variant="caption" color="muted">
+          {formatCount(gigs.length, 'gig')}
+        </Typography>
+        {hasFilters(criteria.filters) && (
+          <ActionButton
+            isCompact
+            variant="text"
+            label="Clear filters"
+            onPress={onClearFilters}
+            style={styles.clearButton}
+          />
+        )}
+      </View>
+      <SortButton options={orderOptions} value={criteria.order} onChange={onChangeOrder} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clearButton: { paddingHorizontal: 0, paddingVertical: 0 },
+});
