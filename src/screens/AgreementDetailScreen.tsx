@@ -22,12 +22,13 @@ import type { WorkspaceScreenProps } from '../navigation/routes';
 import { findById } from '../rules/collections';
 import { getAgreementMessages, getAgreementMilestones } from '../rules/queries';
 import { formatTermsText } from '../rules/shareText';
+import EditTermsSheet from './EditTermsSheet';
 
 export default function AgreementDetailScreen({
   navigation,
   route,
 }: WorkspaceScreenProps<'AgreementDetail'>): ReactNode {
-  const { agreementId } = route.params;
+  const { agreementId, editsPaymentTerms = false } = route.params;
   const agreement = useWorkspace((workspace) => findById(workspace.agreements, agreementId));
   const gig = useWorkspace((workspace) => findById(workspace.gigs, agreement?.gigId));
   const milestones = useWorkspace((workspace) => getAgreementMilestones(workspace, agreementId));
@@ -38,6 +39,12 @@ export default function AgreementDetailScreen({
   const milestoneActions = useMilestoneActions(agreementId, milestones);
   const { copyText, shareText } = useTextSharing();
   const [isSharing, setIsSharing] = useState(false);
+  const [isEditingTerms, setIsEditingTerms] = useState(false);
+
+  function closeTermsSheet(): void {
+    setIsEditingTerms(false);
+    navigation.setParams({ editsPaymentTerms: false });
+  }
 
   if (!agreement || !gig) {
     return <MissingRecordView recordName="agreement" onBack={navigation.goBack} />;
@@ -63,6 +70,16 @@ export default function AgreementDetailScreen({
           <CompletionButton milestones={milestones} onPress={actions.requestCompletion} />
         )
       }
+      overlay={
+        isEditable &&
+        (isEditingTerms || editsPaymentTerms) && (
+          <EditTermsSheet
+            agreementId={agreementId}
+            focusesPaymentTerms={editsPaymentTerms}
+            onClose={closeTermsSheet}
+          />
+        )
+      }
     >
       <ScrollBody>
         <AgreementHeading
@@ -71,7 +88,18 @@ export default function AgreementDetailScreen({
           now={now}
           onOpenGig={() => actions.openGig(gig.id)}
         />
-        <DetailSection title="Terms">
+        <DetailSection
+          title="Terms"
+          action={
+            isEditable
+              ? {
+                  icon: 'pencil-outline',
+                  label: 'Edit terms',
+                  onPress: () => setIsEditingTerms(true),
+                }
+              : undefined
+          }
+        >
           <TermsCard agreement={agreement} />
         </DetailSection>
         <MilestoneSection

@@ -1,10 +1,75 @@
 import type { ReactNode } from 'react';
-import ScreenHeader from '../components/layout/ScreenHeader';
+import AmountField from '../components/fields/AmountField';
+import DateField from '../components/fields/DateField';
+import TextField from '../components/fields/TextField';
+import FormScaffold from '../components/forms/FormScaffold';
+import MissingRecordView from '../components/layout/MissingRecordView';
+import ActionButton from '../components/ui/ActionButton';
+import { useNow } from '../context/useNow';
+import { useWorkspace } from '../context/WorkspaceContext';
+import { useMilestoneEditor } from '../hooks/agreements/useMilestoneEditor';
 import type { WorkspaceScreenProps } from '../navigation/routes';
+import { findById } from '../rules/collections';
+import { getLocalDate } from '../rules/dates';
+import { getDueDateWarning } from '../rules/forms/milestoneForm';
+import type { Agreement, Milestone } from '../rules/records';
+
+interface FormProps {
+  agreement: Agreement;
+  milestone: Milestone | undefined;
+  onClose: () => void;
+}
 
 export default function MilestoneEditorScreen({
   navigation,
   route,
 }: WorkspaceScreenProps<'MilestoneEditor'>): ReactNode {
-  return <ScreenHeader title={route.name} onBack={navigation.goBack} />;
+  const { agreementId, milestoneId } = route.params;
+  const agreement = useWorkspace((workspace) => findById(workspace.agreements, agreementId));
+  const milestone = useWorkspace((workspace) => findById(workspace.milestones, milestoneId));
+
+  if (!agreement) return <MissingRecordView recordName="agreement" onBack={navigation.goBack} />;
+  if (milestoneId !== undefined && !milestone) {
+    return <MissingRecordView recordName="milestone" onBack={navigation.goBack} />;
+  }
+  return <MilestoneForm agreement={agreement} milestone={milestone} onClose={navigation.goBack} />;
+}
+
+function MilestoneForm({ agreement, milestone, onClose }: FormProps): ReactNode {
+  const { form, amountHint, overTotalError, saveMilestone } = useMilestoneEditor(
+    agreement,
+    milestone,
+  );
+  const today = getLocalDate(useNow());
+  const amountBinding = form.bindField('amount');
+
+  return (
+    <FormScaffold
+      title={milestone ? 'Edit milestone' : 'Add milestone'}
+      onBack={onClose}
+      form={form}
+      footer={
+        <ActionButton
+          label="Save"
+          isBusy={form.isSubmitting}
+          onPress={() => form.submit({ save: saveMilestone, onSaved: () => onClose() })}
+        />
+      }
+    >
+      <TextField label="Title" {...form.bindField('title', 'amount')} />
+      <AmountField
+        label="Amount"
+        currency={agreement.currency}
+        hint={amountHint}
+        {...amountBinding}
+        error={amountBinding.error ?? overTotalError}
+      />
+      <DateField
+        label="Due date"
+        today={today}
+        warning={getDueDateWarning(form.values.dueDate, agreement.deadline)}
+        {...form.bindField('dueDate')}
+      />
+    </FormScaffold>
+  );
 }

@@ -1,6 +1,18 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useRuntime } from '../../context/WorkspaceContext';
+import type { WorkspaceNavigation } from '../../navigation/routes';
+import type { ReminderTarget } from '../../rules/reminders/reminder';
 import { useWorkspaceNavigation } from '../useWorkspaceNavigation';
+
+function openTarget(navigation: WorkspaceNavigation, target: ReminderTarget): void {
+  if (target.type === 'premium') {
+    navigation.navigate('Premium');
+  } else {
+    // `navigate` would reuse the screen of another agreement, with its open sheet or dialog.
+    navigation.dispatch(StackActions.push('AgreementDetail', { agreementId: target.agreementId }));
+  }
+}
 
 /** Keeps the reminders scheduled and opens the target of a tapped one. It causes no re-render. */
 export function useReminders(): void {
@@ -10,11 +22,7 @@ export function useReminders(): void {
   useEffect(() => reminderSync.start(), [reminderSync]);
 
   useEffect(
-    () =>
-      services.reminders.subscribeToTaps((target) => {
-        if (target.type === 'premium') navigation.navigate('Premium');
-        else navigation.navigate('AgreementDetail', { agreementId: target.agreementId });
-      }),
+    () => services.reminders.subscribeToTaps((target) => openTarget(navigation, target)),
     [services, navigation],
   );
 }
