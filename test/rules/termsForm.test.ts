@@ -133,6 +133,18 @@ describe('a split', () => {
     expect(getErrorSummary(values)).toBe('Still needed: agreed amount, deadline');
   });
 
+  test('edited before the deadline is set still gets its due dates', () => {
+    const values = patchRow(buildValues({ deadline: '', milestones: SPLIT_IN_THREE }), 0, {
+      title: 'Sketches',
+    });
+    const { milestones } = parseTerms({ ...values, deadline: '2027-01-11' });
+    expect(milestones.map(({ dueDate }) => dueDate)).toEqual([
+      '2027-01-09',
+      '2027-01-10',
+      '2027-01-11',
+    ]);
+  });
+
   test('stops following the amount after a row is edited', () => {
     const values = patchRow(buildValues({ milestones: SPLIT_IN_THREE }), 0, { title: 'Sketches' });
     const { milestones } = parseTerms({ ...values, amount: '900' });

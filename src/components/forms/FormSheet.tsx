@@ -54,7 +54,7 @@ export default function FormSheet({
         enableOverDrag={false}
         enablePanDownToClose
         enableBlurKeyboardOnGesture
-        topInset={insets.top + spacing.xl}
+        topInset={insets.top + spacing.lg}
         keyboardBehavior="extend"
         // With adjustResize the library waits for a window resize, which edge-to-edge disables.
         android_keyboardInputMode="adjustPan"

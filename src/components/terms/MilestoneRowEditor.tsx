@@ -4,7 +4,6 @@ import type { MilestoneContext, MilestoneRow } from '../../rules/forms/milestone
 import { getDueDateWarning, type MilestoneFormValues } from '../../rules/forms/milestoneForm';
 import { validateMilestoneRow } from '../../rules/forms/termsForm';
 import { getFirstError } from '../../rules/validation';
-import { layout } from '../../theme/layout';
 import { colors, spacing } from '../../theme/tokens';
 import AmountField from '../fields/AmountField';
 import DateField from '../fields/DateField';
@@ -63,7 +62,7 @@ export default function MilestoneRowEditor({
         />
       </FieldFrame>
       {isExpanded && (
-        <View style={layout.stack}>
+        <View style={styles.fields}>
           <TextField
             label="Milestone title"
             autoFocus={row.values.title === ''}
@@ -95,5 +94,6 @@ export default function MilestoneRowEditor({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.xs, borderBottomWidth: 1, borderBottomColor: colors.border },
+  fields: { gap: spacing.sm, paddingTop: spacing.sm },
   removeButton: { alignSelf: 'flex-end' },
 });

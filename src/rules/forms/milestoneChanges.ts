@@ -4,7 +4,12 @@ import type { Amount, Id, Milestone } from '../records';
 import { removeById } from '../updates';
 import { formatOptionalAmount, parseOptionalAmount } from './amountInput';
 import { createMilestoneFormValues, type MilestoneFormValues } from './milestoneForm';
-import { createSplitValues, type SplitContext, type SplitCount } from './milestoneSplit';
+import {
+  createSplitValues,
+  interpolateDueDate,
+  type SplitContext,
+  type SplitCount,
+} from './milestoneSplit';
 import type { MoneyFormat } from '../money';
 
 interface MilestoneOverride {
@@ -60,13 +65,17 @@ function getSavedRows(changes: MilestoneChanges, context: MilestoneContext): Mil
   });
 }
 
+/** A blank due date follows the deadline, so rows can be edited before the deadline is set. */
 function getNewRows(
   { splitCount, additions }: MilestoneChanges,
   context: MilestoneContext,
 ): MilestoneRow[] {
   const isDerived = splitCount !== null;
   const rowValues = isDerived ? createSplitValues(splitCount, context) : additions;
-  return rowValues.map((values, index) => ({ key: `new-${index}`, values, isDerived }));
+  return rowValues.map((values, index) => {
+    const dueDate = values.dueDate || interpolateDueDate((index + 1) / rowValues.length, context);
+    return { key: `new-${index}`, values: { ...values, dueDate }, isDerived };
+  });
 }
 
 export function getMilestoneRows(
@@ -83,14 +92,21 @@ export function sumMilestoneRows(rows: readonly MilestoneRow[], format: MoneyFor
   );
 }
 
+/** Returns the agreed amount minus the sum of `rows`, or zero while the agreed amount is missing. */
+export function getUnassignedAmount(
+  rows: readonly MilestoneRow[],
+  { amount, format }: MilestoneContext,
+): Amount {
+  return amount === null ? '0' : subtractAmounts(amount, sumMilestoneRows(rows, format));
+}
+
 /** Appends a row with the unassigned amount, due on the deadline. A split becomes fixed rows. */
 export function appendMilestoneRow(
   changes: MilestoneChanges,
   context: MilestoneContext,
 ): MilestoneChanges {
-  const { amount, deadline, format } = context;
-  const total = sumMilestoneRows(getMilestoneRows(changes, context), format);
-  const remainder = subtractAmounts(amount ?? '0', total);
+  const { deadline, format } = context;
+  const remainder = getUnassignedAmount(getMilestoneRows(changes, context), context);
   const addition = {
     title: '',
     amount: formatOptionalAmount(compareAmounts(remainder, '0') > 0 ? remainder : null, format),

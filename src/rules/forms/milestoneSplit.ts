@@ -24,21 +24,23 @@ const SPLIT_TITLES: Record<SplitCount, readonly string[]> = {
 };
 
 /** Returns the date at `fraction` of the period from `today` to `deadline`, never after it. */
-function interpolateDueDate(fraction: number, { today, deadline }: SplitContext): CalendarDate {
+export function interpolateDueDate(
+  fraction: number,
+  { today, deadline }: SplitContext,
+): CalendarDate {
   if (!isCalendarDate(deadline) || deadline <= today) return deadline;
   return addDays(today, Math.ceil(countDaysBetween(today, deadline) * fraction));
 }
 
-/** Amounts and due dates are blank while the agreed amount or the deadline is missing. */
+/** Due dates are blank, and so are the amounts while the agreed amount is missing. */
 export function createSplitValues(
   splitCount: SplitCount,
-  context: SplitContext,
+  { amount, format }: SplitContext,
 ): MilestoneFormValues[] {
-  const { amount, format } = context;
   const amounts = amount === null ? [] : splitAmount(amount, splitCount, format.currency);
   return SPLIT_TITLES[splitCount].map((title, index) => ({
     title,
     amount: formatOptionalAmount(amounts[index] ?? null, format),
-    dueDate: interpolateDueDate((index + 1) / splitCount, context),
+    dueDate: '',
   }));
 }

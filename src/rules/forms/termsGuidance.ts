@@ -5,8 +5,18 @@ import { formatMoney } from '../moneyFormat';
 import { formatCount } from '../plural';
 import type { Agreement, CalendarDate, Gig, Pitch, Timestamp } from '../records';
 import type { FieldErrors } from './formResult';
-import { sumMilestoneRows, type MilestoneContext, type MilestoneRow } from './milestoneChanges';
-import { getIncludedRows, type TermsContext, type TermsFormValues } from './termsForm';
+import {
+  getUnassignedAmount,
+  sumMilestoneRows,
+  type MilestoneContext,
+  type MilestoneRow,
+} from './milestoneChanges';
+import {
+  getIncludedRows,
+  getMilestoneContext,
+  type TermsContext,
+  type TermsFormValues,
+} from './termsForm';
 
 export interface DeadlineSuggestion {
   date: CalendarDate;
@@ -93,9 +103,10 @@ export function formatAssignedAmount(
   return `${assignedText} · ${formatMoney(subtractAmounts(amount, total), format)} left`;
 }
 
-function formatTermList(heading: string, names: readonly TermName[]): string {
-  if (names.length === 0) return '';
-  return `${heading}: ${names.map((name) => TERM_LABELS[name]).join(', ')}`;
+/** Returns a suffix such as ` ($50 over)`, or '' when `rows` are within the agreed amount. */
+function formatExcessSuffix(rows: readonly MilestoneRow[], context: MilestoneContext): string {
+  const excess = subtractAmounts('0', getUnassignedAmount(rows, context));
+  return compareAmounts(excess, '0') > 0 ? ` (${formatMoney(excess, context.format)} over)` : '';
 }
 
 /** Names the terms that have `errors`: the blank ones, then the ones with invalid input. */
@@ -104,16 +115,22 @@ export function formatErrorSummary(
   values: TermsFormValues,
   context: TermsContext,
 ): string {
-  const names = (Object.keys(TERM_LABELS) as TermName[]).filter((name) => errors[name]);
+  const rows = getIncludedRows(values, context);
+  const excessSuffix = formatExcessSuffix(rows, getMilestoneContext(values, context));
   const isBlank = (name: TermName): boolean =>
-    name === 'milestones'
-      ? getIncludedRows(values, context).length === 0
-      : values[name].trim() === '';
-  const invalidNames = names.filter((name) => !isBlank(name));
-  return [
-    formatTermList('Still needed', names.filter(isBlank)),
-    formatTermList('To fix', invalidNames),
-  ]
-    .filter(Boolean)
-    .join('. ');
+    name === 'milestones' ? rows.length === 0 : values[name].trim() === '';
+  const formatLabel = (name: TermName): string =>
+    TERM_LABELS[name] + (name === 'milestones' ? excessSuffix : '');
+
+  const names = (Object.keys(TERM_LABELS) as TermName[]).filter((name) => errors[name]);
+  const blankList = names.filter(isBlank).map(formatLabel).join(', ');
+  const invalidList = names
+    .filter((name) => !isBlank(name))
+    .map(formatLabel)
+    .join(', ');
+  const sentences = [
+    blankList && `Still needed: ${blankList}`,
+    invalidList && `To fix: ${invalidList}`,
+  ];
+  return sentences.filter(Boolean).join('. ');
 }
