@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform, Share } from 'react-native';
 
 import type { FileService, PickedFile } from '../services/FileService';
+import { decodeUtf8 } from './decodeUtf8';
 
 type SaveResult = Awaited<ReturnType<FileService['saveFile']>>;
 
@@ -38,8 +39,7 @@ async function pickFile(): Promise<PickedFile | null> {
   if (!file) return null;
   return {
     byteCount: file.size,
-    // `File.text` keeps the byte-order mark on Android.
-    readText: async () => new TextDecoder().decode(await file.bytes()),
+    readText: async () => decodeUtf8(await file.bytes()),
   };
 }
 

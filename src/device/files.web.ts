@@ -1,4 +1,5 @@
 import type { FileService, PickedFile } from '../services/FileService';
+import { decodeUtf8 } from './decodeUtf8';
 
 /** Browsers read the object URL asynchronously and emit no event when the download starts. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
@@ -25,7 +26,11 @@ function pickFile(): Promise<PickedFile | null> {
     function resolveSelection(): void {
       const file = input.files?.[0];
       input.remove();
-      resolve(file ? { byteCount: file.size, readText: () => file.text() } : null);
+      resolve(
+        file
+          ? { byteCount: file.size, readText: async () => decodeUtf8(await file.arrayBuffer()) }
+          : null,
+      );
     }
     input.addEventListener('change', resolveSelection);
     input.addEventListener('cancel', resolveSelection);

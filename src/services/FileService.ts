@@ -1,6 +1,6 @@
 export interface PickedFile {
   byteCount: number;
-  /** Decodes the file as UTF-8, without its byte-order mark. */
+  /** Decodes the file as UTF-8, without its byte-order mark. Rejects on invalid UTF-8. */
   readText(): Promise<string>;
 }
 

@@ -7,7 +7,6 @@ import { isJsonObject, parseJson, type JsonObject } from './json';
 import { FORMAT_VERSION } from './workspaceSchema';
 
 const MAX_IMPORT_BYTE_COUNT = 50 * 1024 * 1024;
-const BYTE_ORDER_MARK = /^\uFEFF/;
 
 /** `message` is the user-facing cause. */
 export type ImportFileResult =
@@ -30,7 +29,7 @@ export async function readImportFile(file: PickedFile): Promise<ImportFileResult
       message: 'This file could not be read. Check that it is on this device and saved as UTF-8.',
     };
   }
-  return parseExport(text.replace(BYTE_ORDER_MARK, ''));
+  return parseExport(text);
 }
 
 function parseExport(text: string): ImportFileResult {

@@ -114,6 +114,15 @@ describe('pickFile', () => {
     expect(bytes).not.toHaveBeenCalled();
   });
 
+  test('rejects a file in another encoding', async () => {
+    const content = Uint8Array.from(Buffer.from('"Café"', 'latin1'));
+    pickFileMock.mockResolvedValue({ canceled: false, result: { bytes: async () => content } });
+
+    const file = await files.pickFile();
+
+    await expect(file?.readText()).rejects.toThrow();
+  });
+
   test('decodes UTF-8 without the byte-order mark', async () => {
     const content = new TextEncoder().encode('\ufeff"Café 🌿"');
     pickFileMock.mockResolvedValue({ canceled: false, result: { bytes: async () => content } });

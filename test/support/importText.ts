@@ -1,5 +1,7 @@
+import { decodeUtf8 } from '../../src/device/decodeUtf8';
 import { readImportFile } from '../../src/storage/importFile';
 
 export function readImportText(text: string) {
-  return readImportFile({ byteCount: Buffer.byteLength(text), readText: async () => text });
+  const bytes = Buffer.from(text);
+  return readImportFile({ byteCount: bytes.length, readText: async () => decodeUtf8(bytes) });
 }
