@@ -1,7 +1,9 @@
 import { generateWorkspace } from '../../dev/generatedWorkspace';
 import { findIntegrityError } from '../../src/rules/integrity';
 import { GIG_STATUSES } from '../../src/rules/records';
+import { serializeExport } from '../../src/storage/exportFile';
 import { NOW } from '../support/builders';
+import { readImportText } from '../support/importText';
 
 const workspace = generateWorkspace(1000, NOW);
 
@@ -23,4 +25,9 @@ test('generates about three pitches for each gig', () => {
 
 test('1,000 gigs serialize to fewer than 2 million characters', () => {
   expect(JSON.stringify(workspace).length).toBeLessThan(2_000_000);
+});
+
+test('passes the field validation of an import', async () => {
+  const result = await readImportText(serializeExport(workspace, NOW));
+  expect(result.ok).toBe(true);
 });
