@@ -25,6 +25,24 @@ describe('terms', () => {
     expect(screen.getByText('30% upfront ($135), then $315 on completion')).toBeVisible();
   });
 
+  test('Edit terms updates the terms on screen', async () => {
+    await openDetail();
+    await pressButton('Edit terms');
+    await fillField('Agreed amount', '500');
+    await pressButton('Save');
+
+    expect(screen.getByText('$500')).toBeVisible();
+  });
+
+  test('closing the sheet that the coach opened reveals the agreement', async () => {
+    await openDetail({ agreements: [buildAgreement({ amount: '900' })] });
+    await pressButton('View gig');
+    await pressButton(/upfront/i);
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Edit terms' })).toBeVisible();
+  });
+
   test('Copy puts the terms on the clipboard', async () => {
     const { services } = await openDetail();
     await pressButton('Share terms');

@@ -1,5 +1,5 @@
 import { buildAgreedWorkspace } from './builders';
-import { openTab, pressButton } from './interactions';
+import { flushUpdates, openTab, pressButton } from './interactions';
 import { renderApp } from './renderApp';
 
 type Options = Parameters<typeof renderApp>[0];
@@ -15,4 +15,8 @@ export async function openAgreementDetail(options?: Options) {
   const app = await openAgreementList(options);
   await pressButton(/Logo for a corner café/);
   return app;
+}
+
+export function waitForReminderSync() {
+  return flushUpdates(500);
 }
