@@ -32,6 +32,8 @@ export default function PremiumScreen({
     return (
       <SubscribedView
         description={status.description}
+        isRestoring={pendingTask === 'restore'}
+        onRestore={restorePurchases}
         onManage={manageSubscription}
         onBack={closeScreen}
       />

@@ -37,9 +37,11 @@ export default function PlanCard({
         </Typography>
         <Typography color="muted">{status.description}</Typography>
       </View>
-      {!isSubscribed && (
-        <ActionButton variant="tonal" label="Get Premium" onPress={onOpenPremium} />
-      )}
+      <ActionButton
+        variant="tonal"
+        label={isSubscribed ? 'View Premium' : 'Get Premium'}
+        onPress={onOpenPremium}
+      />
       <View style={cardStyles.actions}>
         <MenuRow
           icon="restore"
@@ -52,7 +54,7 @@ export default function PlanCard({
       <View style={cardStyles.actions}>
         <SwitchField
           label="Premium reminders"
-          hint="After you reach the free limit, at most once a week"
+          hint="At most one a week, on the free plan"
           value={areRemindersEnabled}
           onChange={onRemindersChange}
         />
