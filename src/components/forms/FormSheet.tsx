@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import Animated, { FadeOut } from 'react-native-reanimated';
+import Animated, { Easing, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../theme/layout';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
@@ -17,6 +17,8 @@ import SheetBackdrop from './SheetBackdrop';
 import SheetHandle from './SheetHandle';
 
 const SNAP_POINTS = ['100%'];
+/** Scrolling is locked until the animation ends, and the default spring is slow to settle. */
+const SLIDE_ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
 const EXIT_ANIMATION = FadeOut.duration(150);
 
 interface Props {
@@ -51,7 +53,10 @@ export default function FormSheet({
       <BottomSheet
         snapPoints={SNAP_POINTS}
         enableDynamicSizing={false}
+        animationConfigs={SLIDE_ANIMATION}
         enableOverDrag={false}
+        // Removes the padding below the sheet, into which a browser can scroll on focus.
+        overDragResistanceFactor={0}
         enablePanDownToClose
         enableBlurKeyboardOnGesture
         topInset={insets.top + spacing.lg}

@@ -38,6 +38,7 @@ export default function MilestoneRowEditor({
   const errors = validateMilestoneRow(row, format);
   const warning = getDueDateWarning(row.values.dueDate, deadline);
   const summaryNotes = isExpanded ? {} : { error: getFirstError(errors), warning };
+  const hasSummaryNote = Object.values(summaryNotes).some(Boolean);
 
   function bindField(fieldName: keyof MilestoneFormValues): FieldBinding<string> {
     return {
@@ -51,7 +52,7 @@ export default function MilestoneRowEditor({
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasSummaryNote && styles.rowWithNote]}>
       <FieldFrame {...summaryNotes}>
         <MilestoneSummaryButton
           row={row}
@@ -93,7 +94,8 @@ export default function MilestoneRowEditor({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.xs, borderBottomWidth: 1, borderBottomColor: colors.border },
+  row: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  rowWithNote: { paddingBottom: spacing.sm },
   fields: { gap: spacing.sm, paddingTop: spacing.sm },
   removeButton: { alignSelf: 'flex-end' },
 });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../rules/dateFormat';
 import { parseOptionalAmount } from '../../rules/forms/amountInput';
 import type { MilestoneRow } from '../../rules/forms/milestoneChanges';
 import type { MoneyFormat } from '../../rules/money';
 import { formatMoney } from '../../rules/moneyFormat';
 import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/tokens';
 import GlyphIcon from '../ui/GlyphIcon';
 import TouchTarget from '../ui/TouchTarget';
 import Typography from '../ui/Typography';
@@ -38,7 +39,7 @@ export default function MilestoneSummaryButton({
       aria-label={[`Edit ${name}`, amountText, statusText].filter(Boolean).join(', ')}
       aria-expanded={isExpanded}
       onPress={onPress}
-      style={layout.row}
+      style={[layout.row, styles.button]}
     >
       <View style={[layout.fill, layout.spreadRow]}>
         <View style={layout.shrink}>
@@ -57,3 +58,7 @@ export default function MilestoneSummaryButton({
     </TouchTarget>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingVertical: spacing.xs },
+});
