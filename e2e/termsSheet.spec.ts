@@ -1,0 +1,102 @@
+import { expect, type Page } from '@playwright/test';
+import { buildPitchedWorkspace } from '../test/support/builders';
+import {
+  fillField,
+  getButton,
+  getField,
+  getVisibleText,
+  openTab,
+  pressButton,
+} from './support/controls';
+import { launchApp, test } from './support/fixtures';
+
+test.use({ hasTouch: true });
+
+const ACCEPT = ['button', 'Accept Fern Studio'];
+const DEADLINE = ['button', 'In 14 days · Jan 22'];
+const ON_MILESTONES = ['radio', 'On milestones'];
+const SPLIT_IN_THREE = ['checkbox', 'Split in 3'];
+const PAYMENT_METHOD = ['button', 'Bank transfer'];
+const CONFIRM = ['button', 'Confirm'];
+
+function getSheet(page: Page) {
+  return page.getByRole('dialog', { name: 'Agree terms' });
+}
+
+/** Taps each `[role, name]` pair in order. */
+async function tapControls(page: Page, controls: string[][]) {
+  for (const [role, name] of controls) await page.getByRole(role, { name, exact: true }).tap();
+}
+
+/** Playwright has no touch drag, so this sends the touch events through the DevTools protocol. */
+async function swipeSheetDown(page: Page) {
+  const title = getSheet(page).getByRole('heading', { name: 'Agree terms' });
+  await title.tap({ trial: true });
+  const { x, y } = await title.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  for (let offset = 0; offset <= 600; offset += 40) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: offset === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + 100, y: y + 10 + offset }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test.beforeEach(async ({ page }) => {
+  await launchApp(page, { workspace: buildPitchedWorkspace() });
+  await pressButton(page, /Logo for a corner café/);
+});
+
+for (const condition of ['Upfront %', 'On completion']) {
+  test(`accepts a pitch in 5 taps and no typing: ${condition}`, async ({ page }) => {
+    await tapControls(page, [ACCEPT, DEADLINE, ['radio', condition], PAYMENT_METHOD, CONFIRM]);
+
+    await expect(getSheet(page)).toBeHidden();
+    await expect(getVisibleText(page, 'Agreed')).toBeVisible();
+  });
+}
+
+for (const [order, controls] of Object.entries({
+  'deadline first': [DEADLINE, ON_MILESTONES, SPLIT_IN_THREE],
+  'split first': [ON_MILESTONES, SPLIT_IN_THREE, DEADLINE],
+})) {
+  test(`accepts a pitch with three milestones in 6 taps: ${order}`, async ({ page }) => {
+    await tapControls(page, [ACCEPT, ...controls, PAYMENT_METHOD, CONFIRM]);
+
+    await pressButton(page, 'Back');
+    await openTab(page, 'Agreements');
+    await expect(getVisibleText(page, '0 of 3 milestones done')).toBeVisible();
+  });
+}
+
+for (const [method, closeSheet] of Object.entries({
+  Close: (page: Page) => pressButton(page, 'Close'),
+  Escape: (page: Page) => page.keyboard.press('Escape'),
+  'a swipe': swipeSheetDown,
+})) {
+  test(`restores the input after closing by ${method}`, async ({ page }) => {
+    await tapControls(page, [ACCEPT, DEADLINE, ON_MILESTONES, SPLIT_IN_THREE]);
+    await fillField(page, 'Agreed amount', '600');
+    await closeSheet(page);
+    await expect(getSheet(page)).toBeHidden();
+    await tapControls(page, [ACCEPT]);
+
+    await expect(getField(page, 'Agreed amount')).toHaveValue('600');
+    await expect(getButton(page, 'Edit Final delivery, $200, Due Jan 22, 2027')).toBeVisible();
+  });
+}
+
+test('Undo makes both pitches pending again', async ({ page }) => {
+  await tapControls(page, [
+    ACCEPT,
+    DEADLINE,
+    ON_MILESTONES,
+    SPLIT_IN_THREE,
+    PAYMENT_METHOD,
+    CONFIRM,
+  ]);
+  await pressButton(page, 'Undo');
+
+  await expect(getButton(page, /^Accept /)).toHaveCount(2);
+});
