@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useLayoutState } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   COACH_CATEGORY_LABELS,
@@ -16,7 +17,7 @@ import type { IconName } from '../ui/GlyphIcon';
 const COLLAPSED_PROMPT_COUNT = 2;
 
 const CATEGORY_ICONS: Record<CoachCategory, IconName> = {
-  scope_clarity: 'crosshairs-gps',
+  scope_clarity: 'target',
   response_speed: 'timer-outline',
   payment_safety: 'shield-check-outline',
 };
@@ -38,13 +39,14 @@ interface Props {
   onDismiss: (ruleId: CoachRuleId) => void;
 }
 
+/** Rendered in a list header. `useLayoutState` makes the list measure the header's new height. */
 export default function CoachPanel({
   prompts,
   isCollapsible,
   onOpen,
   onDismiss,
 }: Props): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useLayoutState(false);
   if (prompts.length === 0) return null;
 
   const collapsedPrompts = isCollapsible ? prompts.slice(0, COLLAPSED_PROMPT_COUNT) : prompts;

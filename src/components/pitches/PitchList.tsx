@@ -34,13 +34,17 @@ interface Props {
 export default function PitchList({ gig, pitches, now, actions, children }: Props): ReactNode {
   const [order, setOrder] = useState<PitchSortOrder>('shortlist');
   const sortedPitches = useMemo(() => sortPitches(pitches, order), [pitches, order]);
+  const acceptedPitch = pitches.find(({ status }) => status === 'accepted');
   const canCompare = pitches.length >= 2;
 
   return (
     <VirtualList
+      // Accepting moves the pitch to the first row. A new key resets the scroll offset to show it.
+      key={acceptedPitch?.id}
       data={sortedPitches}
       keyExtractor={(pitch) => pitch.id}
       renderItem={({ item }) => <PitchRow pitch={item} gig={gig} now={now} actions={actions} />}
+      contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={layout.pageMargin}>
           <View style={styles.children}>{children}</View>
@@ -80,6 +84,8 @@ export default function PitchList({ gig, pitches, now, actions, children }: Prop
 }
 
 const styles = StyleSheet.create({
+  // Lets the buttons of the last row scroll above a toast.
+  content: { paddingBottom: sizes.button },
   children: { gap: spacing.sm },
   heading: { minHeight: sizes.button, justifyContent: 'center' },
 });

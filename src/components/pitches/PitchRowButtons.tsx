@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { canDecidePitch, canFollowUpPitch, canReopenPitch } from '../../rules/pitches/pitchState';
+import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
 import ActionButton from '../ui/ActionButton';
 import type { PitchControlProps } from './pitchActions';
@@ -12,7 +13,7 @@ export default function PitchRowButtons({ pitch, gig, actions }: PitchControlPro
   return (
     <View style={styles.row}>
       {canDecide && <ShortlistButton pitch={pitch} onToggle={actions.toggleShortlist} />}
-      <View style={styles.buttons}>
+      <View style={[layout.fill, styles.group]}>
         {canFollowUpPitch(pitch, gig) && (
           <ActionButton
             isCompact
@@ -23,7 +24,7 @@ export default function PitchRowButtons({ pitch, gig, actions }: PitchControlPro
           />
         )}
         {canDecide && (
-          <>
+          <View style={styles.group}>
             <ActionButton
               isCompact
               variant="mutedText"
@@ -38,7 +39,7 @@ export default function PitchRowButtons({ pitch, gig, actions }: PitchControlPro
               accessibilityLabel={`Accept ${applicantName}`}
               onPress={() => actions.acceptPitch(pitch)}
             />
-          </>
+          </View>
         )}
         {status === 'declined' && direction === 'incoming' && (
           <ActionButton
@@ -80,8 +81,8 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingBottom: spacing.md,
   },
-  buttons: {
-    flex: 1,
+  group: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',

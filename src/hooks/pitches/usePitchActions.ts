@@ -33,8 +33,12 @@ export function usePitchActions(
       toggleShortlist: ({ id, shortlisted }) =>
         runAction(setPitchShortlisted, { pitchId: id, shortlisted: !shortlisted }),
       acceptPitch: ({ id }) => openAcceptSheet(id),
-      declinePitch: ({ id }) =>
-        runAction(declinePitch, { pitchId: id }, { message: 'Pitch declined', canUndo: true }),
+      declinePitch: ({ id, applicantName }) =>
+        runAction(
+          declinePitch,
+          { pitchId: id },
+          { message: `Pitch from ${applicantName} declined`, canUndo: true },
+        ),
       reopenPitch: ({ id }) =>
         runAction(reopenPitch, { pitchId: id }, { message: 'Pitch reopened' }),
       deletePitch: ({ id, gigId }) => {
