@@ -22,9 +22,21 @@ export default function ToastFrame({ children }: { children: ReactNode }): React
     paddingTop: TOP_OFFSET + insets.top,
     paddingBottom: BOTTOM_OFFSET + insets.bottom,
   };
-  return <View style={[styles.frame, frameStyle]}>{children}</View>;
+  return (
+    <View style={[styles.frame, frameStyle, Platform.OS === 'web' && styles.webFrame]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   frame: { pointerEvents: 'box-none', paddingHorizontal: spacing.lg },
+  // A browser ignores the library's inline `box-none`, so its wrappers must have no height.
+  webFrame: {
+    height: 0,
+    paddingTop: 0,
+    paddingBottom: 0,
+    bottom: BOTTOM_OFFSET,
+    justifyContent: 'flex-end',
+  },
 });
