@@ -100,3 +100,20 @@ test('Undo makes both pitches pending again', async ({ page }) => {
 
   await expect(getButton(page, /^Accept /)).toHaveCount(2);
 });
+
+test('the Undo toast does not block the button below it', async ({ page }) => {
+  await tapControls(page, [ACCEPT, DEADLINE, ['radio', 'On completion'], PAYMENT_METHOD, CONFIRM]);
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await pressButton(page, 'View agreement');
+
+  await expect(getButton(page, 'Undo')).toBeInViewport({ ratio: 1 });
+});
+
+test('Escape closes the sheet after the focused button is removed', async ({ page }) => {
+  await tapControls(page, [ACCEPT, ON_MILESTONES]);
+  await pressButton(page, 'Add milestone');
+  await pressButton(page, 'Remove Milestone 1');
+  await page.keyboard.press('Escape');
+
+  await expect(getSheet(page)).toBeHidden();
+});

@@ -25,11 +25,17 @@ export function useModalFocus({ containerRef, onDismiss }: ModalFocusOptions): v
       if (event.key === 'Escape') dismissModal();
       if (event.key === 'Tab') trapTabKey(event, container);
     };
+    // Removing the focused element moves focus to the body, outside the keydown listener.
+    const removalObserver = new MutationObserver(() => {
+      if (document.activeElement === document.body) container.focus({ preventScroll: true });
+    });
 
     container.tabIndex = -1;
     container.focus({ preventScroll: true });
     container.addEventListener('keydown', handleKeyDown);
+    removalObserver.observe(container, { childList: true, subtree: true });
     return () => {
+      removalObserver.disconnect();
       container.removeEventListener('keydown', handleKeyDown);
       if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
     };
