@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
+import ListCell from './ListCell';
 import ListVisibility from './ListVisibility';
 
 /** FlashList's default anchoring jumps to the middle of the list when the data is filtered. */
@@ -14,6 +15,7 @@ export default function VirtualList<Item>(props: Props<Item>): ReactNode {
   return (
     <ListVisibility>
       <FlashList
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         {...props}
