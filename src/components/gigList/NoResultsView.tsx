@@ -54,7 +54,7 @@ export default function NoResultsView({
       message={
         queryError === undefined
           ? `No gig matches ${quoteText(criteria.query.trim())}. Check the spelling, or try fewer words.`
-          : 'Keep just the few words that you remember best.'
+          : 'Keep just the words you remember best.'
       }
     >
       <ActionButton

@@ -34,13 +34,10 @@ export function useGigCriteria(): GigCriteriaState {
   const { runAction } = useActions();
   const [selection, setSelection] = useState<Selection>({ query: '', filters: EMPTY_FILTERS });
 
+  const resolvedOrder = resolveOrder(selection, preferredOrder);
   const criteria = useMemo(
-    () => ({
-      query: selection.query,
-      filters: selection.filters,
-      order: resolveOrder(selection, preferredOrder),
-    }),
-    [selection, preferredOrder],
+    () => ({ query: selection.query, filters: selection.filters, order: resolvedOrder }),
+    [selection, resolvedOrder],
   );
 
   const setQuery = useCallback((query: string) => {

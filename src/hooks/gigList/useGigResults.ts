@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { GetHighlights, GigCriteria, GigResults } from '../../components/gigList/gigListTypes';
 import { createOptions } from '../../components/ui/options';
 import { useNow } from '../../context/useNow';
@@ -10,15 +10,16 @@ import { createGigSearch } from '../../search/gigSearch';
 import { getGigHighlights } from '../../search/highlights';
 import { SORT_ORDER_LABELS } from '../../search/sortOrders';
 import { getHiddenMatchGroups } from './hiddenMatches';
+import { useDelayedValue } from './useDelayedValue';
 import { isBlankQuery } from './useGigCriteria';
 
 const QUERY_ORDER_OPTIONS = createOptions(GIG_SORT_ORDERS, SORT_ORDER_LABELS);
 const BROWSING_ORDER_OPTIONS = QUERY_ORDER_OPTIONS.filter(({ value }) => value !== 'best_match');
 
-/** Searches in a deferred render, so that neither a keystroke nor a save waits for the list. */
+/** Searches in a later render, so that neither a keystroke nor a save waits for the list. */
 export function useGigResults(latestCriteria: GigCriteria): GigResults {
-  const criteria = useDeferredValue(latestCriteria);
-  const workspace = useDeferredValue(useWorkspace((latestWorkspace) => latestWorkspace));
+  const criteria = useDelayedValue(latestCriteria);
+  const workspace = useDelayedValue(useWorkspace((latestWorkspace) => latestWorkspace));
   const now = useNow();
   const [gigSearch] = useState(createGigSearch);
 

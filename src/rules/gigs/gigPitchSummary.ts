@@ -40,7 +40,10 @@ function formatOwnPitches(pitches: readonly Pitch[], format: SummaryFormat): str
   const { price, receivedAt } = pendingPitches.reduce((latest, pitch) =>
     pitch.receivedAt >= latest.receivedAt ? pitch : latest,
   );
-  return `You pitched ${formatMoney(price, format)} ${formatAge(receivedAt, format)}`;
+  const age = formatAge(receivedAt, format);
+  // Without the comma, `$1,650 6 days ago` reads as one number.
+  const separator = /^\d/.test(age) ? ', ' : ' ';
+  return `You pitched ${formatMoney(price, format)}${separator}${age}`;
 }
 
 function formatReplyWarning(pitches: readonly Pitch[], now: Timestamp): string | undefined {
