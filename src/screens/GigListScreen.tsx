@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import GigFilterBar from '../components/gigList/GigFilterBar';
 import GigFiltersDialog from '../components/gigList/GigFiltersDialog';
@@ -15,6 +15,7 @@ import { useProfile } from '../context/useProfile';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { isBlankQuery, useGigCriteria } from '../hooks/gigList/useGigCriteria';
 import { useGigResults } from '../hooks/gigList/useGigResults';
+import { useRouteTag } from '../hooks/gigList/useRouteTag';
 import { useSearchFocus } from '../hooks/gigList/useSearchFocus';
 import type { TabScreenProps } from '../navigation/routes';
 import type { Id } from '../rules/records';
@@ -32,13 +33,9 @@ export default function GigListScreen({ navigation, route }: TabScreenProps<'Gig
   const savedSearches = useWorkspace((workspace) => workspace.savedSearches);
   const [openDialog, setOpenDialog] = useState<GigListDialog | null>(null);
 
-  // The parameter is cleared once applied, so that navigating to the same tag applies it again.
-  const routeTag = route.params?.tag;
-  useEffect(() => {
-    if (routeTag === undefined) return;
-    replaceCriteria({ query: formatTagQuery(routeTag), filters: EMPTY_FILTERS });
-    navigation.setParams({ tag: undefined });
-  }, [routeTag, replaceCriteria, navigation]);
+  useRouteTag({ navigation, route }, (tag) =>
+    replaceCriteria({ query: formatTagQuery(tag), filters: EMPTY_FILTERS }),
+  );
 
   const openGig = useCallback(
     (gigId: Id) => {
@@ -63,7 +60,7 @@ export default function GigListScreen({ navigation, route }: TabScreenProps<'Gig
     setQuery(formatTagQuery(tag));
   }
 
-  if (results.isWorkspaceEmpty) return <NoGigsView onCreate={openGigEditor} />;
+  if (gigs.length === 0) return <NoGigsView onCreate={openGigEditor} />;
 
   const { isFocused, isCompact } = searchFocus;
   const isQueryValid = results.queryError === undefined;

@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
 import * as highlights from '../../src/search/highlights';
 import { buildGigListWorkspace, SAVED_SEARCH, TITLES } from '../support/gigListWorkspace';
-import { fillField, pressButton, pressControl, selectOption } from '../support/interactions';
+import {
+  fillField,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 function renderGigList() {
@@ -63,6 +69,7 @@ describe('cards', () => {
     await pressButton(new RegExp(TITLES.logo));
     const highlightSpy = jest.spyOn(highlights, 'getGigHighlights');
     await pressButton('Decline Inkwell');
+    await flushUpdates();
 
     expect(highlightSpy.mock.calls.map(([gig]) => gig.title)).toEqual([TITLES.logo]);
     highlightSpy.mockRestore();

@@ -50,7 +50,6 @@ export interface GigResults {
   hiddenGroups: readonly HiddenMatchGroup[];
   orderOptions: readonly Option<GigSortOrder>[];
   isCloseMatch: boolean;
-  isWorkspaceEmpty: boolean;
   now: Timestamp;
   /** Keeps its identity until the query changes. */
   getHighlights: GetHighlights;

@@ -47,7 +47,6 @@ export function useGigResults(latestCriteria: GigCriteria): GigResults {
       pitches: workspace.pitches,
       hiddenGroups: getHiddenMatchGroups(result, criteria.filters),
       orderOptions: isBlankQuery(criteria.query) ? BROWSING_ORDER_OPTIONS : QUERY_ORDER_OPTIONS,
-      isWorkspaceEmpty: workspace.gigs.length === 0,
     }),
     [result, criteria, queryError, now, getHighlights, workspace],
   );
