@@ -40,6 +40,8 @@ async function swipeSheetDown(page: Page) {
       touchPoints: [{ x: x + 100, y: y + 10 + offset }],
     });
   }
+  // Releasing in motion starts a fling, during which Chromium suppresses the next tap.
+  await page.waitForTimeout(200);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
