@@ -33,6 +33,11 @@ test.describe('filters', () => {
     await expectCardTitles(page, [cards]);
   });
 
+  test('a tablet shows every chip without scrolling', async ({ page }) => {
+    await page.setViewportSize({ width: 820, height: 1180 });
+    await expect(getChip(page, 'Other')).toBeInViewport({ ratio: 0.99 });
+  });
+
   test('counts follow the query', async ({ page }) => {
     await expect(getChip(page, 'Active')).toHaveAccessibleName('Active 2');
     await fillField(page, 'Search gigs', 'logo');

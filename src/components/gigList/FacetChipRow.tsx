@@ -1,10 +1,8 @@
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
-import { layout } from '../../theme/layout';
-import { sizes } from '../../theme/tokens';
 import type { IconName } from '../ui/GlyphIcon';
 import type { Option } from '../ui/options';
-import ChipScrollRow from './ChipScrollRow';
+import ChipRow from './ChipRow';
 import FacetChip from './FacetChip';
 
 interface Props<Value extends string> {
@@ -29,14 +27,14 @@ export default function FacetChipRow<Value extends string>({
   const contentRef = useRef<View>(null);
   const lastSelectedRef = useRef<View>(null);
   const lastSelectedValue = selectedValues.at(-1);
-  const rowWidth = Math.min(useWindowDimensions().width, sizes.contentMaxWidth);
+  const { width: windowWidth } = useWindowDimensions();
 
   useEffect(() => {
     if (!contentRef.current) return;
     lastSelectedRef.current?.measureLayout(contentRef.current, (left, _top, width) => {
-      scrollRef.current?.scrollTo({ x: Math.max(0, left + (width - rowWidth) / 2) });
+      scrollRef.current?.scrollTo({ x: Math.max(0, left + (width - windowWidth) / 2) });
     });
-  }, [lastSelectedValue, rowWidth]);
+  }, [lastSelectedValue, windowWidth]);
 
   const toggleValue = useCallback(
     (value: Value) =>
@@ -49,24 +47,22 @@ export default function FacetChipRow<Value extends string>({
   );
 
   return (
-    <ChipScrollRow ref={scrollRef} label={label}>
-      <View ref={contentRef} collapsable={false} style={layout.row}>
-        {options.map((option) => (
-          <View
-            key={option.value}
-            ref={option.value === lastSelectedValue ? lastSelectedRef : undefined}
-            collapsable={false}
-          >
-            <FacetChip
-              {...option}
-              count={counts[option.value]}
-              icon={icons?.[option.value]}
-              isSelected={selectedValues.includes(option.value)}
-              onToggle={toggleValue}
-            />
-          </View>
-        ))}
-      </View>
-    </ChipScrollRow>
+    <ChipRow label={label} scrollRef={scrollRef} contentRef={contentRef}>
+      {options.map((option) => (
+        <View
+          key={option.value}
+          ref={option.value === lastSelectedValue ? lastSelectedRef : undefined}
+          collapsable={false}
+        >
+          <FacetChip
+            {...option}
+            count={counts[option.value]}
+            icon={icons?.[option.value]}
+            isSelected={selectedValues.includes(option.value)}
+            onToggle={toggleValue}
+          />
+        </View>
+      ))}
+    </ChipRow>
   );
 }

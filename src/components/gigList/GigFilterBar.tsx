@@ -12,7 +12,7 @@ import { CATEGORY_ICONS } from '../gigs/categoryIcons';
 import { useLocale } from '../LocaleContext';
 import ChipButton from '../ui/ChipButton';
 import { createOptions } from '../ui/options';
-import ChipScrollRow from './ChipScrollRow';
+import ChipRow from './ChipRow';
 import FacetChipRow from './FacetChipRow';
 import type { GigResults } from './gigListTypes';
 
@@ -55,7 +55,7 @@ export default memo(function GigFilterBar({ filters, counts, onChange }: Props):
         onChange={setCategories}
       />
       {attributeFilters.length > 0 && (
-        <ChipScrollRow label="Other filters">
+        <ChipRow label="Other filters">
           {attributeFilters.map(({ label, remainingFilters }) => (
             <ChipButton
               key={label}
@@ -66,7 +66,7 @@ export default memo(function GigFilterBar({ filters, counts, onChange }: Props):
               onPress={() => onChange(remainingFilters)}
             />
           ))}
-        </ChipScrollRow>
+        </ChipRow>
       )}
     </>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { SavedSearch } from '../../rules/records';
 import ChipButton from '../ui/ChipButton';
 import Typography from '../ui/Typography';
-import ChipScrollRow from './ChipScrollRow';
+import ChipRow from './ChipRow';
 
 const MAX_TAG_COUNT = 8;
 
@@ -23,7 +23,7 @@ export default function SearchSuggestions({
   return (
     <>
       {savedSearches.length > 0 && (
-        <ChipScrollRow label="Your saved searches">
+        <ChipRow label="Your saved searches">
           <Typography variant="captionBold" color="muted">
             Saved
           </Typography>
@@ -37,10 +37,10 @@ export default function SearchSuggestions({
               onPress={() => onOpenSearch(search)}
             />
           ))}
-        </ChipScrollRow>
+        </ChipRow>
       )}
       {tags.length > 0 && (
-        <ChipScrollRow label="Most-used tags">
+        <ChipRow label="Most-used tags">
           <Typography variant="captionBold" color="muted">
             Top tags
           </Typography>
@@ -53,7 +53,7 @@ export default function SearchSuggestions({
               onPress={() => onSelectTag(tag)}
             />
           ))}
-        </ChipScrollRow>
+        </ChipRow>
       )}
     </>
   );
