@@ -8,11 +8,11 @@ import MissingRecordView from '../components/layout/MissingRecordView';
 import ScreenScaffold from '../components/layout/ScreenScaffold';
 import PitchList from '../components/pitches/PitchList';
 import { useNow } from '../context/useNow';
-import { useWorkspace } from '../context/WorkspaceContext';
 import { useAcceptPitchSheet } from '../hooks/agreements/useAcceptPitchSheet';
 import { useCoach } from '../hooks/gigDetail/useCoach';
 import { useGigActions } from '../hooks/gigDetail/useGigActions';
 import { usePitchActions } from '../hooks/pitches/usePitchActions';
+import { useRecordWorkspace } from '../hooks/useRecordWorkspace';
 import { useShareTextDialog } from '../hooks/useShareTextDialog';
 import type { WorkspaceScreenProps } from '../navigation/routes';
 import { findById } from '../rules/collections';
@@ -24,13 +24,17 @@ export default function GigDetailScreen({
   route,
 }: WorkspaceScreenProps<'GigDetail'>): ReactNode {
   const { gigId } = route.params;
-  const gig = useWorkspace((workspace) => findById(workspace.gigs, gigId));
-  const pitches = useWorkspace((workspace) => getGigPitches(workspace, gigId));
+  const { workspace, retainWorkspace } = useRecordWorkspace('gigs', gigId);
+  const gig = findById(workspace.gigs, gigId);
+  const pitches = getGigPitches(workspace, gigId);
   const now = useNow();
-  const coach = useCoach(gigId, now);
+  const coach = useCoach(workspace, gigId, now);
   const { acceptingPitchId, openSheet, closeSheet } = useAcceptPitchSheet();
   const { shareDialogProps, openShareDialog } = useShareTextDialog();
-  const { gigActions, isSaving } = useGigActions(gigId, openShareDialog);
+  const { gigActions, isSaving } = useGigActions(gigId, {
+    openShareDialog,
+    onBeforeDelete: retainWorkspace,
+  });
   const pitchActions = usePitchActions(openSheet, openShareDialog);
 
   if (!gig) return <MissingRecordView recordName="gig" onBack={navigation.goBack} />;

@@ -10,32 +10,56 @@ import PitchSummary from '../components/pitches/PitchSummary';
 import PitchTextCard from '../components/pitches/PitchTextCard';
 import IconButton from '../components/ui/IconButton';
 import { useNow } from '../context/useNow';
-import { useWorkspace } from '../context/WorkspaceContext';
 import { useAcceptPitchSheet } from '../hooks/agreements/useAcceptPitchSheet';
 import { usePitchActions } from '../hooks/pitches/usePitchActions';
+import { useActions } from '../hooks/useActions';
+import { useRecordWorkspace } from '../hooks/useRecordWorkspace';
 import { useShareTextDialog } from '../hooks/useShareTextDialog';
 import { useTextSharing } from '../hooks/useTextSharing';
 import type { WorkspaceScreenProps } from '../navigation/routes';
 import { findById } from '../rules/collections';
+import { deletePitch } from '../rules/pitches/pitchRules';
 import AcceptPitchSheet from './AcceptPitchSheet';
 
 export default function PitchDetailScreen({
   navigation,
   route,
 }: WorkspaceScreenProps<'PitchDetail'>): ReactNode {
-  const pitch = useWorkspace((workspace) => findById(workspace.pitches, route.params.pitchId));
-  const gig = useWorkspace((workspace) => findById(workspace.gigs, pitch?.gigId));
+  const { pitchId } = route.params;
+  const { workspace, retainWorkspace } = useRecordWorkspace('pitches', pitchId);
+  const pitch = findById(workspace.pitches, pitchId);
+  const gig = findById(workspace.gigs, pitch?.gigId);
   const now = useNow();
+  const { runAction } = useActions();
   const { copyText } = useTextSharing();
   const { acceptingPitchId, openSheet, closeSheet } = useAcceptPitchSheet();
   const { shareDialogProps, openShareDialog } = useShareTextDialog();
   const actions = usePitchActions(openSheet, openShareDialog);
 
+  function closeScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function removePitch(): void {
+    retainWorkspace();
+    void runAction(
+      deletePitch,
+      { pitchId },
+      { message: 'Pitch deleted', canUndo: true, onSuccess: closeScreen },
+    );
+  }
+
   if (!pitch || !gig) return <MissingRecordView recordName="pitch" onBack={navigation.goBack} />;
   return (
     <ScreenScaffold
       header={
-        <PitchDetailHeader pitch={pitch} gig={gig} actions={actions} onBack={navigation.goBack} />
+        <PitchDetailHeader
+          pitch={pitch}
+          gig={gig}
+          actions={actions}
+          onBack={navigation.goBack}
+          onDelete={removePitch}
+        />
       }
       footer={<PitchDetailFooter pitch={pitch} gig={gig} actions={actions} />}
       overlay={

@@ -198,6 +198,6 @@ describe('Delete', () => {
     await pressButton('Delete');
 
     expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /corner café/ })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: /corner café/ })).toBeOnTheScreen();
   });
 });

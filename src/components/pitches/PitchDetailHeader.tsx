@@ -7,9 +7,16 @@ import ShortlistButton from './ShortlistButton';
 
 interface Props extends PitchControlProps {
   onBack: () => void;
+  onDelete: () => void;
 }
 
-export default function PitchDetailHeader({ pitch, gig, actions, onBack }: Props): ReactNode {
+export default function PitchDetailHeader({
+  pitch,
+  gig,
+  actions,
+  onBack,
+  onDelete,
+}: Props): ReactNode {
   return (
     <ScreenHeader
       title={pitch.direction === 'mine' ? 'Your pitch' : 'Pitch'}
@@ -25,11 +32,7 @@ export default function PitchDetailHeader({ pitch, gig, actions, onBack }: Props
               label="Edit"
               onPress={() => actions.editPitch(pitch)}
             />
-            <IconButton
-              icon="trash-can-outline"
-              label="Delete"
-              onPress={() => actions.deletePitch(pitch)}
-            />
+            <IconButton icon="trash-can-outline" label="Delete" onPress={onDelete} />
           </>
         )
       }

@@ -8,7 +8,6 @@ export interface PitchActions {
   acceptPitch: (pitch: Pitch) => void;
   declinePitch: (pitch: Pitch) => void;
   reopenPitch: (pitch: Pitch) => void;
-  deletePitch: (pitch: Pitch) => void;
   openAgreement: (pitch: Pitch) => void;
   shareDecline: (pitch: Pitch, gig: Gig) => void;
   shareFollowUp: (pitch: Pitch, gig: Gig) => void;

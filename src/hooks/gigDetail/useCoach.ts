@@ -1,5 +1,4 @@
 import { useLocale } from '../../components/LocaleContext';
-import { useWorkspace } from '../../context/WorkspaceContext';
 import {
   dismissCoachPrompt,
   getCoachPrompts,
@@ -8,6 +7,7 @@ import {
   type CoachTarget,
 } from '../../rules/coach';
 import type { Id, Timestamp } from '../../rules/records';
+import type { Workspace } from '../../rules/workspace';
 import { useActions } from '../useActions';
 import { useWorkspaceNavigation } from '../useWorkspaceNavigation';
 
@@ -17,9 +17,7 @@ interface Coach {
   dismissPrompt: (ruleId: CoachRuleId) => void;
 }
 
-export function useCoach(gigId: Id, now: Timestamp): Coach {
-  // The coach rules read most collections, so this subscribes to the whole workspace.
-  const workspace = useWorkspace((state) => state);
+export function useCoach(workspace: Workspace, gigId: Id, now: Timestamp): Coach {
   const locale = useLocale();
   const navigation = useWorkspaceNavigation();
   const { runAction } = useActions();

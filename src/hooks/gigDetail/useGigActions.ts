@@ -15,13 +15,21 @@ import type { OpenShareDialog } from '../useShareTextDialog';
 import { useWorkspaceNavigation } from '../useWorkspaceNavigation';
 import { useOpenGigAgreement } from './useOpenGigAgreement';
 
+interface GigActionOptions {
+  openShareDialog: OpenShareDialog;
+  onBeforeDelete: () => void;
+}
+
 interface GigActionsState {
   gigActions: GigActions;
   /** True while Publish or Restore is being saved. */
   isSaving: boolean;
 }
 
-export function useGigActions(gigId: Id, openShareDialog: OpenShareDialog): GigActionsState {
+export function useGigActions(
+  gigId: Id,
+  { openShareDialog, onBeforeDelete }: GigActionOptions,
+): GigActionsState {
   const { store } = useRuntime();
   const navigation = useWorkspaceNavigation();
   const locale = useLocale();
@@ -38,6 +46,11 @@ export function useGigActions(gigId: Id, openShareDialog: OpenShareDialog): GigA
 
   function openDuplicate(duplicateId: Id): void {
     if (navigation.isFocused()) navigation.replace('GigDetail', { gigId: duplicateId });
+  }
+
+  // The stack below this screen can hold an agreement of the deleted gig.
+  function closeGigScreens(): void {
+    if (navigation.isFocused()) navigation.popToTop();
   }
 
   function shareGig(): void {
@@ -73,9 +86,8 @@ export function useGigActions(gigId: Id, openShareDialog: OpenShareDialog): GigA
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    // Navigates before the save, so the screen never renders without its gig.
-    navigation.popToTop();
-    await runAction(deleteGig, { gigId }, { message: 'Gig deleted' });
+    onBeforeDelete();
+    await runAction(deleteGig, { gigId }, { message: 'Gig deleted', onSuccess: closeGigScreens });
   }
 
   const gigActions: GigActions = {

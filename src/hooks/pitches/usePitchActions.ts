@@ -2,12 +2,7 @@ import { useMemo } from 'react';
 import { useLocale } from '../../components/LocaleContext';
 import type { PitchActions } from '../../components/pitches/pitchActions';
 import { useProfile } from '../../context/useProfile';
-import {
-  declinePitch,
-  deletePitch,
-  reopenPitch,
-  setPitchShortlisted,
-} from '../../rules/pitches/pitchRules';
+import { declinePitch, reopenPitch, setPitchShortlisted } from '../../rules/pitches/pitchRules';
 import type { Id } from '../../rules/records';
 import { formatDeclineText, formatFollowUpText } from '../../rules/shareText';
 import { useOpenGigAgreement } from '../gigDetail/useOpenGigAgreement';
@@ -41,11 +36,6 @@ export function usePitchActions(
         ),
       reopenPitch: ({ id }) =>
         runAction(reopenPitch, { pitchId: id }, { message: 'Pitch reopened' }),
-      deletePitch: ({ id, gigId }) => {
-        // Navigates before the save, so Pitch detail never renders without its pitch.
-        navigation.popTo('GigDetail', { gigId });
-        void runAction(deletePitch, { pitchId: id }, { message: 'Pitch deleted', canUndo: true });
-      },
       openAgreement: ({ gigId }) => openGigAgreement(gigId),
       shareDecline: (pitch, gig) =>
         openShareDialog({
