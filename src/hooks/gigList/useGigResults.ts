@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { GetHighlights, GigCriteria, GigResults } from '../../components/gigList/gigListTypes';
 import { createOptions } from '../../components/ui/options';
+import { useDelayedValue } from '../../components/useDelayedValue';
 import { useNow } from '../../context/useNow';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { LIMITS } from '../../rules/limits';
@@ -10,7 +11,6 @@ import { createGigSearch } from '../../search/gigSearch';
 import { getGigHighlights } from '../../search/highlights';
 import { SORT_ORDER_LABELS } from '../../search/sortOrders';
 import { getHiddenMatchGroups } from './hiddenMatches';
-import { useDelayedValue } from './useDelayedValue';
 import { isBlankQuery } from './useGigCriteria';
 
 const QUERY_ORDER_OPTIONS = createOptions(GIG_SORT_ORDERS, SORT_ORDER_LABELS);
