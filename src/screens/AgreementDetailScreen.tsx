@@ -17,7 +17,7 @@ import { useNow } from '../context/useNow';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { useAgreementActions } from '../hooks/agreements/useAgreementActions';
 import { useMilestoneActions } from '../hooks/agreements/useMilestoneActions';
-import { useTextSharing } from '../hooks/useTextSharing';
+import { useShareTextDialog } from '../hooks/useShareTextDialog';
 import type { WorkspaceScreenProps } from '../navigation/routes';
 import { findById } from '../rules/collections';
 import { getAgreementMessages, getAgreementMilestones } from '../rules/queries';
@@ -37,8 +37,7 @@ export default function AgreementDetailScreen({
   const locale = useLocale();
   const actions = useAgreementActions(agreementId);
   const milestoneActions = useMilestoneActions(agreementId, milestones);
-  const { copyText, shareText } = useTextSharing();
-  const [isSharing, setIsSharing] = useState(false);
+  const { shareDialogProps, openShareDialog } = useShareTextDialog();
   const [isEditingTerms, setIsEditingTerms] = useState(false);
 
   function closeTermsSheet(): void {
@@ -60,7 +59,12 @@ export default function AgreementDetailScreen({
             <IconButton
               icon="share-variant-outline"
               label="Share terms"
-              onPress={() => setIsSharing(true)}
+              onPress={() =>
+                openShareDialog({
+                  title: 'Share terms',
+                  text: formatTermsText({ gig, agreement, milestones }, locale),
+                })
+              }
             />
           }
         />
@@ -123,15 +127,7 @@ export default function AgreementDetailScreen({
           />
         )}
       </ScrollBody>
-      {isSharing && (
-        <ShareTextDialog
-          title="Share terms"
-          text={formatTermsText({ gig, agreement, milestones }, locale)}
-          onCopy={copyText}
-          onShare={shareText}
-          onDismiss={() => setIsSharing(false)}
-        />
-      )}
+      {shareDialogProps && <ShareTextDialog {...shareDialogProps} />}
     </ScreenScaffold>
   );
 }

@@ -10,6 +10,7 @@ import { useSaveGig } from '../hooks/gigs/useSaveGig';
 import { useActions } from '../hooks/useActions';
 import { useForm } from '../hooks/useForm';
 import { useInitialFocus } from '../hooks/useInitialFocus';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import type { WorkspaceScreenProps } from '../navigation/routes';
 import { findById } from '../rules/collections';
 import { createDefaultGigFields, createGigFormValues, parseGigForm } from '../rules/forms/gigForm';
@@ -23,6 +24,7 @@ export default function GigEditorScreen({
   route,
 }: WorkspaceScreenProps<'GigEditor'>): ReactNode {
   const { gigId, focusField } = route.params ?? {};
+  const closeScreen = useCloseScreen();
   const gig = useWorkspace((workspace) => findById(workspace.gigs, gigId));
   const tagSuggestions = useWorkspace((workspace) => getMostUsedTags(workspace.gigs));
   const profile = useProfile();
@@ -42,8 +44,8 @@ export default function GigEditorScreen({
     return form.submit({
       save: saveGig,
       onSaved: ({ value: savedGigId }) => {
-        if (gig) navigation.goBack();
-        else navigation.replace('GigDetail', { gigId: savedGigId });
+        if (gig) closeScreen();
+        else if (navigation.isFocused()) navigation.replace('GigDetail', { gigId: savedGigId });
         if (shouldPublish)
           void runAction(publishGig, { gigId: savedGigId }, { message: 'Gig published' });
       },
@@ -54,7 +56,7 @@ export default function GigEditorScreen({
   return (
     <FormScaffold
       title={gig ? 'Edit gig' : 'New gig'}
-      onBack={navigation.goBack}
+      onBack={closeScreen}
       form={form}
       footer={
         <ButtonRow>

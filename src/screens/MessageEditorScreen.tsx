@@ -7,6 +7,7 @@ import ActionButton from '../components/ui/ActionButton';
 import { createOptions } from '../components/ui/options';
 import { useDispatch, useWorkspace } from '../context/WorkspaceContext';
 import { useForm } from '../hooks/useForm';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import type { WorkspaceScreenProps } from '../navigation/routes';
 import { addMessage } from '../rules/agreements/messageRules';
 import { findById } from '../rules/collections';
@@ -17,10 +18,10 @@ import { MESSAGE_DIRECTIONS } from '../rules/records';
 const DIRECTION_OPTIONS = createOptions(MESSAGE_DIRECTIONS, MESSAGE_DIRECTION_LABELS);
 
 export default function MessageEditorScreen({
-  navigation,
   route,
 }: WorkspaceScreenProps<'MessageEditor'>): ReactNode {
   const { agreementId } = route.params;
+  const closeScreen = useCloseScreen();
   const agreement = useWorkspace((workspace) => findById(workspace.agreements, agreementId));
   const dispatch = useDispatch();
   const form = useForm({
@@ -32,15 +33,15 @@ export default function MessageEditorScreen({
   function submitMessage(): Promise<void> {
     return form.submit({
       save: (fields) => dispatch(addMessage, { agreementId, fields }),
-      onSaved: () => navigation.goBack(),
+      onSaved: closeScreen,
     });
   }
 
-  if (!agreement) return <MissingRecordView recordName="agreement" onBack={navigation.goBack} />;
+  if (!agreement) return <MissingRecordView recordName="agreement" onBack={closeScreen} />;
   return (
     <FormScaffold
       title="Add message"
-      onBack={navigation.goBack}
+      onBack={closeScreen}
       form={form}
       footer={<ActionButton label="Save" isBusy={form.isSubmitting} onPress={submitMessage} />}
     >

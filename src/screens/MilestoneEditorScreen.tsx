@@ -8,6 +8,7 @@ import ActionButton from '../components/ui/ActionButton';
 import { useNow } from '../context/useNow';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { useMilestoneEditor } from '../hooks/agreements/useMilestoneEditor';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import type { WorkspaceScreenProps } from '../navigation/routes';
 import { findById } from '../rules/collections';
 import { getLocalDate } from '../rules/dates';
@@ -21,18 +22,18 @@ interface FormProps {
 }
 
 export default function MilestoneEditorScreen({
-  navigation,
   route,
 }: WorkspaceScreenProps<'MilestoneEditor'>): ReactNode {
   const { agreementId, milestoneId } = route.params;
+  const closeScreen = useCloseScreen();
   const agreement = useWorkspace((workspace) => findById(workspace.agreements, agreementId));
   const milestone = useWorkspace((workspace) => findById(workspace.milestones, milestoneId));
 
-  if (!agreement) return <MissingRecordView recordName="agreement" onBack={navigation.goBack} />;
+  if (!agreement) return <MissingRecordView recordName="agreement" onBack={closeScreen} />;
   if (milestoneId !== undefined && !milestone) {
-    return <MissingRecordView recordName="milestone" onBack={navigation.goBack} />;
+    return <MissingRecordView recordName="milestone" onBack={closeScreen} />;
   }
-  return <MilestoneForm agreement={agreement} milestone={milestone} onClose={navigation.goBack} />;
+  return <MilestoneForm agreement={agreement} milestone={milestone} onClose={closeScreen} />;
 }
 
 function MilestoneForm({ agreement, milestone, onClose }: FormProps): ReactNode {

@@ -16,16 +16,17 @@ import { useActions } from '../hooks/useActions';
 import { useRecordWorkspace } from '../hooks/useRecordWorkspace';
 import { useShareTextDialog } from '../hooks/useShareTextDialog';
 import { useTextSharing } from '../hooks/useTextSharing';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import type { WorkspaceScreenProps } from '../navigation/routes';
 import { findById } from '../rules/collections';
 import { deletePitch } from '../rules/pitches/pitchRules';
 import AcceptPitchSheet from './AcceptPitchSheet';
 
 export default function PitchDetailScreen({
-  navigation,
   route,
 }: WorkspaceScreenProps<'PitchDetail'>): ReactNode {
   const { pitchId } = route.params;
+  const closeScreen = useCloseScreen();
   const { workspace, retainWorkspace } = useRecordWorkspace('pitches', pitchId);
   const pitch = findById(workspace.pitches, pitchId);
   const gig = findById(workspace.gigs, pitch?.gigId);
@@ -36,10 +37,6 @@ export default function PitchDetailScreen({
   const { shareDialogProps, openShareDialog } = useShareTextDialog();
   const actions = usePitchActions(openSheet, openShareDialog);
 
-  function closeScreen(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   function removePitch(): void {
     retainWorkspace();
     void runAction(
@@ -49,7 +46,7 @@ export default function PitchDetailScreen({
     );
   }
 
-  if (!pitch || !gig) return <MissingRecordView recordName="pitch" onBack={navigation.goBack} />;
+  if (!pitch || !gig) return <MissingRecordView recordName="pitch" onBack={closeScreen} />;
   return (
     <ScreenScaffold
       header={
@@ -57,7 +54,7 @@ export default function PitchDetailScreen({
           pitch={pitch}
           gig={gig}
           actions={actions}
-          onBack={navigation.goBack}
+          onBack={closeScreen}
           onDelete={removePitch}
         />
       }

@@ -13,6 +13,7 @@ import { useProfile } from '../context/useProfile';
 import { useDispatch, useWorkspace } from '../context/WorkspaceContext';
 import { usePitchPaste } from '../hooks/pitches/usePitchPaste';
 import { useForm } from '../hooks/useForm';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import type { WorkspaceScreenProps } from '../navigation/routes';
 import { findById } from '../rules/collections';
 import { getLocalDate } from '../rules/dates';
@@ -22,10 +23,10 @@ import { addPitch, updatePitch } from '../rules/pitches/pitchRules';
 import { layout } from '../theme/layout';
 
 export default function PitchEditorScreen({
-  navigation,
   route,
 }: WorkspaceScreenProps<'PitchEditor'>): ReactNode {
   const { gigId, pitchId } = route.params;
+  const closeScreen = useCloseScreen();
   const gig = useWorkspace((workspace) => findById(workspace.gigs, gigId));
   const pitch = useWorkspace((workspace) => findById(workspace.pitches, pitchId));
   const profile = useProfile();
@@ -61,11 +62,11 @@ export default function PitchEditorScreen({
     form.focusField('direction');
   }
 
-  if (!gig) return <MissingRecordView recordName="gig" onBack={navigation.goBack} />;
+  if (!gig) return <MissingRecordView recordName="gig" onBack={closeScreen} />;
   return (
     <FormScaffold
       title={pitchId ? 'Edit pitch' : 'Add pitch'}
-      onBack={navigation.goBack}
+      onBack={closeScreen}
       form={form}
       footer={
         <ButtonRow>
@@ -80,7 +81,7 @@ export default function PitchEditorScreen({
           <ActionButton
             label="Save"
             isBusy={form.isSubmitting}
-            onPress={() => submitPitch(navigation.goBack)}
+            onPress={() => submitPitch(closeScreen)}
             style={layout.grow}
           />
         </ButtonRow>

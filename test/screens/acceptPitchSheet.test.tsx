@@ -13,6 +13,7 @@ import {
   pressButton,
   pressControl,
 } from '../support/interactions';
+import { delayWrites } from '../support/slowStorage';
 import { isTermsSheetOpen, openAcceptSheet, selectRequiredTerms } from '../support/termsSheet';
 
 describe('the form', () => {
@@ -104,11 +105,7 @@ describe('Confirm', () => {
   test('creates one agreement on a double tap while storage is slow', async () => {
     const { services, readWorkspace } = await openAcceptSheet();
     await selectRequiredTerms();
-    const { setItem } = services.storage;
-    jest.spyOn(services.storage, 'setItem').mockImplementation(async (key, value) => {
-      await new Promise((resolve) => setTimeout(resolve, 200));
-      await setItem(key, value);
-    });
+    delayWrites(services.storage, 200);
     const confirmButton = screen.getByRole('button', { name: 'Confirm' });
     // One `act` scope, so that the second tap arrives before the button is disabled.
     await act(async () => {

@@ -9,6 +9,7 @@ import {
   selectOption,
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { delayWrites } from '../support/slowStorage';
 
 async function openNewGig(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
@@ -79,6 +80,16 @@ describe('saving', () => {
     await flushUpdates();
 
     expect((await readWorkspace()).gigs).toHaveLength(1);
+  });
+
+  test('Back during a slow save stays on the gig list', async () => {
+    const { services } = await openNewGig();
+    delayWrites(services.storage);
+    await pressButton('Save as Draft');
+    await pressButton('Back');
+    await flushUpdates(10_000);
+
+    expect(await screen.findByRole('button', { name: /Shop sign/ })).toBeOnTheScreen();
   });
 
   test('a failed save keeps the input and says so', async () => {

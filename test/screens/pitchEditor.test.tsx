@@ -9,6 +9,7 @@ import {
   selectDate,
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { delayWrites } from '../support/slowStorage';
 
 const FERN_PITCH =
   'Three concepts for $450, ready in 2 weeks. We ask for a $100 deposit.\n\nThanks,\nFern Studio\nhello@fern.example';
@@ -189,9 +190,7 @@ describe('recording', () => {
   test('a second tap on Save while storage is slow creates one pitch', async () => {
     const { pasteText, readPitches, services } = await openEditor();
     await pasteText(FERN_PITCH);
-    const { setItem } = services.storage;
-    services.storage.setItem = (key, value) =>
-      new Promise((resolve) => setTimeout(() => resolve(setItem(key, value)), 1000));
+    delayWrites(services.storage);
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     await pressButton('Save and add another');
     await flushUpdates(10_000);

@@ -13,3 +13,10 @@ export function createSlowStorage(entries = new Map<string, string>()): KeyValue
     runExclusive: createSerialQueue(),
   };
 }
+
+/** Makes every later write to `storage` take `delayMs`. */
+export function delayWrites(storage: KeyValueStorage, delayMs = 1000) {
+  const { setItem } = storage;
+  storage.setItem = (key, value) =>
+    new Promise((resolve) => setTimeout(() => resolve(setItem(key, value)), delayMs));
+}
