@@ -135,6 +135,17 @@ describe('a tap on a reminder', () => {
     await renderApp({ workspace: buildAgreedWorkspace(), reminders });
   }
 
+  test('dismisses a confirmation that is open', async () => {
+    const { services } = await renderApp({ workspace: buildAgreedWorkspace() });
+    await pressButton(/Logo for a corner café/);
+    await pressButton('More actions');
+    await pressButton('Delete');
+    await act(async () => services.reminders.simulateTap(AGREEMENT_TARGET));
+    await flushUpdates();
+
+    expect(screen.queryByText('Delete this gig?')).toBeNull();
+  });
+
   describe.each([
     ['while the app runs', tapWhileRunning],
     ['from a cold start', tapBeforeLaunch],

@@ -13,7 +13,8 @@ export interface Dialogs {
   /** Resolves to whether the user confirmed. */
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
   /** Hides the screens from screen readers until the returned function is called. */
-  registerDialog: () => () => void;
+  registerDialog: (onDismiss: () => void) => () => void;
+  dismissDialogs: () => void;
 }
 
 export const DialogContext = createContext<Dialogs | null>(null);

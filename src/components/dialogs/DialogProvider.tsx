@@ -7,7 +7,8 @@ import { DialogContext, type Dialogs } from './DialogContext';
 
 export default function DialogProvider({ children }: { children: ReactNode }): ReactNode {
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
-  const [openDialogCount, setOpenDialogCount] = useState(0);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [dismissHandlers] = useState(() => new Set<() => void>());
 
   const dialogs = useMemo<Dialogs>(
     () => ({
@@ -21,18 +22,23 @@ export default function DialogProvider({ children }: { children: ReactNode }): R
             },
           });
         }),
-      registerDialog: () => {
-        setOpenDialogCount((count) => count + 1);
-        return () => setOpenDialogCount((count) => count - 1);
+      registerDialog: (onDismiss) => {
+        dismissHandlers.add(onDismiss);
+        setIsDialogOpen(true);
+        return () => {
+          dismissHandlers.delete(onDismiss);
+          setIsDialogOpen(dismissHandlers.size > 0);
+        };
       },
+      dismissDialogs: () => dismissHandlers.forEach((onDismiss) => onDismiss()),
     }),
-    [],
+    [dismissHandlers],
   );
 
   return (
     <DialogContext value={dialogs}>
       <Portal.Host>
-        <View aria-hidden={openDialogCount > 0} collapsable={false} style={layout.fill}>
+        <View aria-hidden={isDialogOpen} collapsable={false} style={layout.fill}>
           {children}
         </View>
         {request && <ConfirmationDialog {...request} />}

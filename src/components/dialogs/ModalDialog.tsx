@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -27,7 +27,8 @@ interface Props {
 export default function ModalDialog({ title, onDismiss, children, actions }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { registerDialog } = useDialogs();
-  useEffect(() => registerDialog(), [registerDialog]);
+  const dismissDialog = useEffectEvent(onDismiss);
+  useEffect(() => registerDialog(() => dismissDialog()), [registerDialog]);
 
   return (
     <Portal>

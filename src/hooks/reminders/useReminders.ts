@@ -1,5 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useDialogs } from '../../components/dialogs/DialogContext';
 import { useRuntime } from '../../context/WorkspaceContext';
 import type { WorkspaceNavigation } from '../../navigation/routes';
 import type { ReminderTarget } from '../../rules/reminders/reminder';
@@ -18,11 +19,16 @@ function openTarget(navigation: WorkspaceNavigation, target: ReminderTarget): vo
 export function useReminders(): void {
   const { services, reminderSync } = useRuntime();
   const navigation = useWorkspaceNavigation();
+  const { dismissDialogs } = useDialogs();
 
   useEffect(() => reminderSync.start(), [reminderSync]);
 
   useEffect(
-    () => services.reminders.subscribeToTaps((target) => openTarget(navigation, target)),
-    [services, navigation],
+    () =>
+      services.reminders.subscribeToTaps((target) => {
+        dismissDialogs();
+        openTarget(navigation, target);
+      }),
+    [services, navigation, dismissDialogs],
   );
 }
