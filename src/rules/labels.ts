@@ -85,6 +85,6 @@ export function formatDuration(gig: Pick<GigFields, 'durationValue' | 'durationU
 }
 
 export function formatLocation(gig: Pick<GigFields, 'isRemote' | 'location'>): string {
-  if (gig.isRemote) return 'Remote';
+  if (gig.isRemote) return gig.location ? `Remote, ${gig.location}` : 'Remote';
   return gig.location || 'On site';
 }

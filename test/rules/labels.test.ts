@@ -9,6 +9,7 @@ test.each([
 
 test.each([
   [{ isRemote: true, location: '' }, 'Remote'],
+  [{ isRemote: true, location: 'Europe' }, 'Remote, Europe'],
   [{ isRemote: false, location: 'Portland' }, 'Portland'],
   [{ isRemote: false, location: '' }, 'On site'],
 ])('formatLocation formats %j as "%s"', (gig, expected) => {

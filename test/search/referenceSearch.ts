@@ -122,7 +122,7 @@ function getFields(workspace: Workspace, gig: Gig) {
   const names = workspace.pitches
     .filter((pitch) => pitch.gigId === gig.id)
     .map((pitch) => pitch.applicantName);
-  const location = gig.isRemote ? 'Remote' : gig.location;
+  const location = gig.isRemote ? `Remote, ${gig.location}` : gig.location;
   return [[gig.title], gig.tags, [gig.brief, gig.client, location, ...names]];
 }
 
