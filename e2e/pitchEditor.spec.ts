@@ -1,0 +1,55 @@
+import { expect, type Page } from '@playwright/test';
+import { buildGig, buildWorkspace } from '../test/support/builders';
+import { fillField, getButton, getField, pressButton } from './support/controls';
+import { launchApp, test } from './support/fixtures';
+
+const GIG_CARD_NAME = /Logo for a corner café/;
+
+function copyText(page: Page, text: string) {
+  return page.evaluate((value) => navigator.clipboard.writeText(value), text);
+}
+
+function copyPitch(page: Page, applicantName: string) {
+  return copyText(page, `We can do it for $450, ready in 2 weeks.\n\nThanks,\n${applicantName}`);
+}
+
+test.beforeEach(async ({ page }) => {
+  await launchApp(page, { workspace: buildWorkspace({ gigs: [buildGig()] }) });
+  await pressButton(page, GIG_CARD_NAME);
+});
+
+test('a copied pitch is saved in 3 taps', async ({ page }) => {
+  await copyPitch(page, 'Fern Studio');
+  for (const name of ['Add pitch', 'Paste a pitch', 'Save']) await pressButton(page, name);
+
+  await expect(getButton(page, 'Accept Fern Studio')).toBeVisible();
+});
+
+test('each further pitch is saved in 2 taps', async ({ page }) => {
+  await copyPitch(page, 'Fern Studio');
+  for (const name of ['Add pitch', 'Paste a pitch', 'Save and add another'])
+    await pressButton(page, name);
+  await expect(getField(page, 'Message')).toHaveValue('');
+  await copyPitch(page, 'Inkwell Signs');
+  for (const name of ['Paste a pitch', 'Save']) await pressButton(page, name);
+
+  await expect(page.getByRole('heading', { name: '2 pitches' })).toBeVisible();
+});
+
+test('a keyboard paste into the message fills the price', async ({ page }) => {
+  await copyPitch(page, 'Fern Studio');
+  await pressButton(page, 'Add pitch');
+  await getField(page, 'Message').press('ControlOrMeta+v');
+
+  await expect(getField(page, 'Proposed price')).toHaveValue('450');
+});
+
+test('a 1 MB paste is refused and the form stays usable', async ({ page }) => {
+  await copyText(page, '$1,0\u202e((@'.repeat(125_000));
+  await pressButton(page, 'Add pitch');
+  await pressButton(page, 'Paste a pitch');
+  await expect(page.getByRole('alert')).toHaveText(/^Not pasted/);
+
+  await fillField(page, 'Applicant name', 'Fern');
+  await expect(getField(page, 'Applicant name')).toHaveValue('Fern');
+});
