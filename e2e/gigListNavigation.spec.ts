@@ -19,18 +19,22 @@ function scrollList(page: Page, offset: number) {
   }).toPass();
 }
 
-/** Returns the title of the topmost card whose title is inside the viewport of the list. */
-async function getFirstVisibleTitle(page: Page) {
-  const handle = await page.waitForFunction(() => {
-    const { top, bottom } = document
-      .querySelector('[data-testid=gig-list]')
-      .getBoundingClientRect();
-    const getTop = (element: Element) => element.getBoundingClientRect().top;
-    return [...document.querySelectorAll('[data-testid=gig-card-title]')]
-      .filter((title) => getTop(title) > top && getTop(title) < bottom)
-      .sort((first, second) => getTop(first) - getTop(second))[0];
+/** Returns the card titles that are inside the viewport of the list, from top to bottom. */
+function getVisibleTitles(page: Page) {
+  return page.getByTestId('gig-list').evaluate((list) => {
+    const { top, bottom } = list.getBoundingClientRect();
+    return [...list.querySelectorAll('[data-testid=gig-card-title]')]
+      .map((title) => ({ text: title.textContent, y: title.getBoundingClientRect().y }))
+      .filter(({ y }) => y > top && y < bottom)
+      .sort((first, second) => first.y - second.y)
+      .map(({ text }) => text);
   });
-  return handle.asElement();
+}
+
+async function getFirstVisibleTitle(page: Page) {
+  await expect.poll(() => getVisibleTitles(page)).not.toEqual([]);
+  const [text] = await getVisibleTitles(page);
+  return page.getByTestId('gig-list').getByText(text, { exact: true }).first();
 }
 
 async function openFirstVisibleGig(page: Page) {
@@ -65,6 +69,23 @@ test.describe('with 60 gigs', () => {
     await pressButton(page, 'Back');
 
     await expect.poll(() => card.boundingBox()).toEqual(expectedBox);
+  });
+
+  test('a quick return from a gig that was opened while scrolling shows rows', async ({ page }) => {
+    await scrollList(page, SCROLL_OFFSET);
+    // These delays surround the scroll end event, which react-native-web emits after 100 ms.
+    for (const delayMs of [50, 75, 100, 125]) {
+      const title = await getFirstVisibleTitle(page);
+      await title.evaluate(async (element: HTMLElement, returnDelayMs) => {
+        element.closest('[data-testid=gig-list]').dispatchEvent(new Event('scroll'));
+        element.click();
+        await new Promise((resolve) => setTimeout(resolve, returnDelayMs));
+        document.querySelector<HTMLElement>('[aria-label=Back]').click();
+      }, delayMs);
+      await page.clock.runFor(1000);
+
+      await expect.poll(() => getVisibleTitles(page)).toHaveLength(5);
+    }
   });
 
   test('editing a gig keeps the scroll position', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import ListCell from './ListCell';
 import ListVisibility from './ListVisibility';
 
@@ -7,14 +7,17 @@ import ListVisibility from './ListVisibility';
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface Props<Item> extends FlashListProps<Item> {
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** A list that mounts only its visible rows. Rows are recycled, so they must hold no state. */
-export default function VirtualList<Item>(props: Props<Item>): ReactNode {
+export default function VirtualList<Item>({ ref, ...props }: Props<Item>): ReactNode {
+  const defaultRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? defaultRef;
   return (
-    <ListVisibility>
+    <ListVisibility listRef={listRef}>
       <FlashList
+        ref={listRef}
         CellRendererComponent={ListCell}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
