@@ -53,3 +53,19 @@ test('a 1 MB paste is refused and the form stays usable', async ({ page }) => {
   await fillField(page, 'Applicant name', 'Fern');
   await expect(getField(page, 'Applicant name')).toHaveValue('Fern');
 });
+
+for (const [description, text] of Object.entries({
+  words: 'Thanks. '.repeat(125_000),
+  'surrogate pairs': `a${'🎨'.repeat(250_000)}`,
+})) {
+  test(`a field rejects a 1 MB paste of ${description} instead of truncating it`, async ({
+    page,
+  }) => {
+    await copyText(page, text);
+    await pressButton(page, 'Add pitch');
+    await getField(page, 'Message').press('ControlOrMeta+v');
+
+    await expect(page.getByRole('alert')).toHaveText(/Not pasted/);
+    await expect(getField(page, 'Message')).toHaveValue('');
+  });
+}

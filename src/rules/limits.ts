@@ -34,3 +34,9 @@ export const LIMITS = {
 
 /** No input accepts more UTF-16 code units than this: laying them out would block the UI thread. */
 export const MAX_INPUT_LENGTH = 20_000;
+
+/**
+ * The `maxLength` of an input, which lays out a paste before it reports it. It is far above
+ * `MAX_INPUT_LENGTH`, so text that the platform truncates is still rejected with an error.
+ */
+export const MAX_NATIVE_INPUT_LENGTH = 2 * MAX_INPUT_LENGTH;

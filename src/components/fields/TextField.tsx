@@ -7,6 +7,7 @@ import {
   type TextInputProps,
 } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { MAX_NATIVE_INPUT_LENGTH } from '../../rules/limits';
 import { validateInputLength } from '../../rules/validation';
 import { radii, spacing } from '../../theme/tokens';
 import { FormBodyContext } from '../forms/FormBodyContext';
@@ -96,6 +97,7 @@ export default function TextField({
         aria-invalid={error !== undefined}
         accessibilityHint={error ?? warning ?? hint}
         value={value}
+        maxLength={MAX_NATIVE_INPUT_LENGTH}
         onChangeText={handleTextChange}
         onBlur={handleBlur}
         error={error !== undefined}
