@@ -33,7 +33,7 @@ export function findById<Item extends { id: Id }>(
   items: readonly Item[],
   id: Id | undefined,
 ): Item | undefined {
-  return items.find((item) => item.id === id);
+  return id === undefined ? undefined : items.find((item) => item.id === id);
 }
 
 /** Returns whether both arrays hold identical items in the same order. */

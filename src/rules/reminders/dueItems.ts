@@ -30,23 +30,28 @@ function listDeadlines({ gigs, agreements }: Workspace): DueItem[] {
     }));
 }
 
-/** Returns the items due on or after `startDate`, earliest first. */
-export function listDueItems(workspace: Workspace, startDate: CalendarDate): DueItem[] {
+/** Returns the items whose due date satisfies `isInRange`, earliest first. */
+export function listDueItems(
+  workspace: Workspace,
+  isInRange: (dueDate: CalendarDate) => boolean,
+): DueItem[] {
   const deadlines = listDeadlines(workspace);
   const deadlinesByAgreementId = new Map(deadlines.map((item) => [item.agreementId, item]));
-  const milestones = workspace.milestones.flatMap(({ id, agreementId, title, dueDate, done }) => {
-    const deadline = deadlinesByAgreementId.get(agreementId);
-    if (!deadline || done) return [];
-    return { ...deadline, id: `milestone-${id}`, milestoneTitle: title, dueDate };
-  });
-  return [...deadlines, ...milestones]
-    .filter((item) => item.dueDate >= startDate)
-    .sort((first, second) => compareStrings(first.dueDate, second.dueDate));
+  const milestones = workspace.milestones
+    .filter(({ done, dueDate }) => !done && isInRange(dueDate))
+    .flatMap(({ id, agreementId, title, dueDate }) => {
+      const deadline = deadlinesByAgreementId.get(agreementId);
+      if (!deadline) return [];
+      return { ...deadline, id: `milestone-${id}`, milestoneTitle: title, dueDate };
+    });
+  return [...deadlines.filter(({ dueDate }) => isInRange(dueDate)), ...milestones].sort(
+    (first, second) => compareStrings(first.dueDate, second.dueDate),
+  );
 }
 
 /** Returns the items due today or tomorrow in local time, earliest first. */
 export function listDueSoon(workspace: Workspace, now: Timestamp): DueItem[] {
   const today = getLocalDate(now);
   const tomorrow = addDays(today, 1);
-  return listDueItems(workspace, today).filter((item) => item.dueDate <= tomorrow);
+  return listDueItems(workspace, (dueDate) => dueDate === today || dueDate === tomorrow);
 }

@@ -38,7 +38,8 @@ export function planReminders(
   workspace: Workspace,
   { now, locale }: Pick<RuleContext, 'now' | 'locale'>,
 ): Reminder[] {
-  const dueReminders = listDueItems(workspace, getEarliestDueDate(now))
+  const earliestDueDate = getEarliestDueDate(now);
+  const dueReminders = listDueItems(workspace, (dueDate) => dueDate >= earliestDueDate)
     .slice(0, MAX_REMINDER_COUNT)
     .map((item) => createDueReminder(item, locale));
   const premiumReminder = planPremiumReminder(workspace, now);
