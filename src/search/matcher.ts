@@ -35,28 +35,33 @@ function scoreField(text: string, term: QueryTerm, fieldScore: number): number {
   return term.preferredPattern.test(text) ? fieldScore + PREFERRED_BONUS : fieldScore;
 }
 
-/** Returns the score of the best field that contains `term`, or 0. */
-function scoreTerm(entry: GigEntry, term: QueryTerm): number {
+/** Returns the score of the best field that contains `term`, or 0. Skips fields above `maxScore`. */
+function scoreTerm(entry: GigEntry, term: QueryTerm, maxScore: number): number {
   if (term.kind === 'tag') return scoreField(getNormalizedTags(entry), term, TAG_SCORE);
   return (
-    scoreField(getNormalizedTitle(entry), term, TITLE_SCORE) ||
-    scoreField(getNormalizedTags(entry), term, TAG_SCORE) ||
+    (maxScore >= TITLE_SCORE && scoreField(getNormalizedTitle(entry), term, TITLE_SCORE)) ||
+    (maxScore >= TAG_SCORE && scoreField(getNormalizedTags(entry), term, TAG_SCORE)) ||
     scoreField(getNormalizedDetails(entry), term, DETAILS_SCORE)
   );
 }
 
-/** Filters `candidates` by `term`, and adds its score to their `baseScoreKey` property. */
-function applyTerm(
-  candidates: readonly Match[],
-  term: QueryTerm,
-  baseScoreKey: 'score' | 'baseScore',
-): Match[] {
+/** Filters `candidates` by one more `term`, and adds its score. */
+function appendTerm(candidates: readonly Match[], term: QueryTerm): Match[] {
   const matches: Match[] = [];
-  candidates.forEach((candidate) => {
-    const termScore = scoreTerm(candidate.entry, term);
+  candidates.forEach(({ entry, score }) => {
+    const termScore = scoreTerm(entry, term, TITLE_SCORE);
     if (term.isExcluded ? termScore > 0 : termScore === 0) return;
-    const baseScore = candidate[baseScoreKey];
-    matches.push({ entry: candidate.entry, score: baseScore + termScore, baseScore });
+    matches.push({ entry, score: score + termScore, baseScore: score });
+  });
+  return matches;
+}
+
+/** Replaces the last term of `candidates` by its refinement, which matches no better field. */
+function refineLastTerm(candidates: readonly Match[], term: QueryTerm): Match[] {
+  const matches: Match[] = [];
+  candidates.forEach(({ entry, score, baseScore }) => {
+    const termScore = scoreTerm(entry, term, score - baseScore);
+    if (termScore > 0) matches.push({ entry, score: baseScore + termScore, baseScore });
   });
   return matches;
 }
@@ -70,10 +75,10 @@ function resolveStep(
   for (let step = cachedStep; step; step = step.parent) {
     if (isSameTerm(term, step.term)) return step;
     if (isRefinement(term, step.term)) {
-      return { term, matches: applyTerm(step.matches, term, 'baseScore'), parent: step };
+      return { term, matches: refineLastTerm(step.matches, term), parent: step };
     }
   }
-  return { term, matches: applyTerm(candidates, term, 'score'), parent: undefined };
+  return { term, matches: appendTerm(candidates, term), parent: undefined };
 }
 
 /**
