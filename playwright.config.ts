@@ -21,5 +21,9 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },
-  webServer: { command: `sirv dist/dev --host 127.0.0.1 --port ${port} --quiet`, port },
+  webServer: {
+    command: `sirv dist/dev --host 127.0.0.1 --port ${port} --quiet`,
+    cwd: __dirname,
+    port,
+  },
 });

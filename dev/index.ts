@@ -16,7 +16,12 @@ async function loadServices(): Promise<Services> {
     workspace: process.env.EXPO_PUBLIC_WORKSPACE,
   };
   const queryString = Platform.OS === 'web' ? window.location.search : '';
-  return createDevServices(createDeviceServices(), parseSettings(environment, queryString));
+  const deviceServices = createDeviceServices();
+  const start = performance.now();
+  const services = await createDevServices(deviceServices, parseSettings(environment, queryString));
+  // bench/screens subtracts this duration from the launch time.
+  performance.measure('seeding', { start, end: performance.now() });
+  return services;
 }
 
 const servicesPromise = loadServices();
