@@ -4,6 +4,7 @@ import type { Services } from '../services/Services';
 import { clipboard } from './clipboard';
 import { createConnectivityCheck } from './connectivity';
 import { files } from './files';
+import { getDeviceLocale } from './locale';
 import { createReminderScheduler } from './reminderScheduler';
 import { shareText } from './shareText';
 import { storage } from './storage';
@@ -18,7 +19,7 @@ export function createDeviceServices(): Services {
     files,
     clipboard,
     clock: { getNow: () => new Date().toISOString() },
-    locale: Intl.DateTimeFormat().resolvedOptions().locale,
+    locale: getDeviceLocale(),
     createId: () => uuid.v4(),
     isOnline: createConnectivityCheck(),
     shareText,

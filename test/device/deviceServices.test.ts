@@ -6,6 +6,7 @@ import { NOW } from '../support/builders';
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
+jest.mock('../../src/device/locale', () => ({ getDeviceLocale: () => 'de-DE' }));
 
 afterEach(() => {
   jest.useRealTimers();
@@ -22,10 +23,7 @@ test('reads the system time as an ISO timestamp', () => {
   expect(createDeviceServices().clock.getNow()).toBe(NOW);
 });
 
-test('reads the locale from Intl', () => {
-  const germanFormat = new Intl.DateTimeFormat('de-DE');
-  jest.spyOn(Intl, 'DateTimeFormat').mockReturnValue(germanFormat);
-
+test('uses the device locale', () => {
   expect(createDeviceServices().locale).toBe('de-DE');
 });
 
