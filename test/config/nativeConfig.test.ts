@@ -51,6 +51,13 @@ describe('Android', () => {
     expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
   });
 
+  test('uses a light theme in dark mode', () => {
+    const theme = android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+
+    expect(theme.$.parent).toBe('Theme.AppCompat.Light.NoActionBar');
+    expect(theme.item).toContainEqual({ $: { name: 'android:forceDarkAllowed' }, _: 'false' });
+  });
+
   test('keeps only the network and notification permissions', () => {
     const permissions = new Set(listLibraryPermissions());
     for (const { $: attributes } of manifest['uses-permission']) {
