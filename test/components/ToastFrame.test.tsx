@@ -1,0 +1,23 @@
+import { render, screen } from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import ToastFrame from '../../src/components/feedback/ToastFrame';
+
+function renderFrameStyle(inset: number) {
+  render(
+    <SafeAreaInsetsContext value={{ top: inset, bottom: inset, left: 0, right: 0 }}>
+      <ToastFrame>{null}</ToastFrame>
+    </SafeAreaInsetsContext>,
+  );
+  return StyleSheet.flatten(screen.root.props.style);
+}
+
+test.each(['paddingTop', 'paddingBottom'])('adds the inset to %s, only on Android', (property) => {
+  const addedPadding = renderFrameStyle(48)[property] - renderFrameStyle(0)[property];
+
+  expect(addedPadding).toBe(Platform.select({ android: 48, ios: 0 }));
+});
+
+test('passes touches on its padding to the screen beneath', () => {
+  expect(renderFrameStyle(0).pointerEvents).toBe('box-none');
+});
