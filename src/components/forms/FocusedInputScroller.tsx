@@ -3,7 +3,10 @@ import { Keyboard, TextInput } from 'react-native';
 import { useRequiredContext } from '../useRequiredContext';
 import { FormBodyContext } from './FormBodyContext';
 
-/** A bottom sheet shrinks for the keyboard, but does not scroll the focused input back into view. */
+/**
+ * Scrolls the focused input into view once the keyboard is shown. A bottom sheet does not do this,
+ * and neither does an iOS scroll view when the input is multiline.
+ */
 export default function FocusedInputScroller(): ReactNode {
   const { scrollToField } = useRequiredContext(FormBodyContext, 'FormBodyContext');
   useEffect(() => {

@@ -5,6 +5,11 @@ import NoticeBanner from '../feedback/NoticeBanner';
 import { FormBodyContext, type FormBodyApi } from './FormBodyContext';
 import type { FormStatus } from './formTypes';
 
+/** Scrolling to a field above this offset keeps the form draft notice in view. */
+const FIRST_FIELD_MAX_TOP = 100;
+/** iOS only. It does not scroll while a multiline input grows, so the last field needs room. */
+const CONTENT_INSET = { bottom: 160 };
+
 interface Props {
   form: FormStatus;
   children: ReactNode;
@@ -29,7 +34,7 @@ export default function FormBody({
       scrollToField: (field) => {
         if (!contentRef.current) return;
         field.measureLayout(contentRef.current, (_left, top) => {
-          scrollRef.current?.scrollTo({ y: Math.max(0, top - spacing.xl) });
+          scrollRef.current?.scrollTo({ y: top < FIRST_FIELD_MAX_TOP ? 0 : top - spacing.xl });
         });
       },
     }),
@@ -37,7 +42,11 @@ export default function FormBody({
   );
 
   return (
-    <ScrollComponent ref={scrollRef} keyboardShouldPersistTaps="handled">
+    <ScrollComponent
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      contentInset={CONTENT_INSET}
+    >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {form.isDraftRestored && (
           <NoticeBanner

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import ErrorText from '../feedback/ErrorText';
 import ScreenHeader from '../layout/ScreenHeader';
 import ScreenScaffold from '../layout/ScreenScaffold';
+import FocusedInputScroller from './FocusedInputScroller';
 import FormBody from './FormBody';
 import type { FormStatus } from './formTypes';
 
@@ -34,7 +36,10 @@ export default function FormScaffold({
         </>
       }
     >
-      <FormBody form={form}>{children}</FormBody>
+      <FormBody form={form}>
+        {Platform.OS === 'ios' && <FocusedInputScroller />}
+        {children}
+      </FormBody>
     </ScreenScaffold>
   );
 }
