@@ -24,9 +24,11 @@ export default function ResultSummaryBar({
   return (
     <View style={[layout.spreadRow, layout.pageMargin]}>
       <View style={[layout.wrapRow, layout.shrink]}>
-        <Typography aria-live="polite" variant="caption" color="muted">
-          {formatCount(gigs.length, 'gig')}
-        </Typography>
+        <View aria-live="polite" collapsable={false}>
+          <Typography variant="caption" color="muted">
+            {formatCount(gigs.length, 'gig')}
+          </Typography>
+        </View>
         {hasFilters(criteria.filters) && (
           <ActionButton
             isCompact

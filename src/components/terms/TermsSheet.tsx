@@ -48,9 +48,11 @@ export default function TermsSheet({
   const footer = (
     <>
       {errorSummary !== undefined && (
-        <Typography aria-live="polite" variant="caption" color="muted" style={styles.errorSummary}>
-          {errorSummary}
-        </Typography>
+        <View aria-live="polite" collapsable={false}>
+          <Typography variant="caption" color="muted" style={styles.errorSummary}>
+            {errorSummary}
+          </Typography>
+        </View>
       )}
       <ActionButton
         label={submitLabel}
