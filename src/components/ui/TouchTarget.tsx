@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -15,15 +16,26 @@ export interface TouchTargetProps extends Omit<PressableProps, 'style' | 'onPres
 
 /** The base of every control: a button role, the minimum touch size and a pressed state. */
 export default function TouchTarget({
+  role = 'button',
   style,
   onPress,
   ...pressableProps
 }: TouchTargetProps): ReactNode {
+  // react-native-web handles Space on a button, but not on a checkbox, radio button or switch.
+  const needsSpaceHandler = Platform.OS === 'web' && role !== 'button' && !pressableProps.disabled;
+
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) onPress();
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...(needsSpaceHandler && { onKeyDown: handleKeyDown })}
       {...pressableProps}
     />
   );
