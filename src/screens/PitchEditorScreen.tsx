@@ -87,7 +87,7 @@ export default function PitchEditorScreen({
         </ButtonRow>
       }
     >
-      <Typography color="muted" numberOfLines={2}>
+      <Typography color="muted">
         {gig.title} · {formatBudget(gig, locale)}
       </Typography>
       <PitchFormFields

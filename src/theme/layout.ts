@@ -5,8 +5,7 @@ import { sizes, spacing } from './tokens';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  /** Without `minWidth`, a browser does not shrink text below its longest word. */
-  shrink: { flexShrink: 1, minWidth: 0 },
+  shrink: { flexShrink: 1 },
   stack: { gap: spacing.md },
   tightStack: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

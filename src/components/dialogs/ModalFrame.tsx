@@ -33,7 +33,8 @@ export default function ModalFrame({ title, onDismiss, children, style }: Props)
           role="heading"
           aria-level={2}
           variant="title"
-          maxFontSizeMultiplier={1.4}
+          numberOfLines={3}
+
           style={styles.title}
         >
           {title}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { colors, maxFontScales, radii, spacing } from '../../theme/tokens';
 import { layout } from '../../theme/layout';
 import GlyphIcon, { type IconName } from '../ui/GlyphIcon';
 import Typography from '../ui/Typography';
@@ -35,11 +35,22 @@ export default function PickerFrame({ label, text, icon, hasError, children }: P
           ]}
         />
         {text !== '' && (
-          <Typography variant="caption" color={labelColor} numberOfLines={1} style={styles.label}>
+          <Typography
+            variant="caption"
+            color={labelColor}
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.fieldLabel}
+            style={styles.label}
+          >
             {label}
           </Typography>
         )}
-        <Typography variant="bodyLarge" color={text ? 'text' : labelColor} style={layout.fill}>
+        <Typography
+          variant="bodyLarge"
+          color={text ? 'text' : labelColor}
+          maxFontSizeMultiplier={text ? maxFontScales.fieldValue : maxFontScales.fieldLabel}
+          style={layout.fill}
+        >
           {text || label}
         </Typography>
         <GlyphIcon name={icon} color={labelColor} />

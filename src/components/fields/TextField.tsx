@@ -2,6 +2,7 @@ import { useContext, useRef, useState, type ReactNode } from 'react';
 import {
   Platform,
   StyleSheet,
+  Text,
   useWindowDimensions,
   type TextInput as NativeTextInput,
   type TextInputProps,
@@ -9,12 +10,14 @@ import {
 import { TextInput } from 'react-native-paper';
 import { MAX_NATIVE_INPUT_LENGTH } from '../../rules/limits';
 import { validateInputLength } from '../../rules/validation';
-import { radii, spacing } from '../../theme/tokens';
+import { maxFontScales, radii } from '../../theme/tokens';
 import { FormBodyContext } from '../forms/FormBodyContext';
 import type { FieldBinding } from '../forms/formTypes';
 import FieldFrame, { type FieldNotes } from './FieldFrame';
 
 const LINE_HEIGHT = 22;
+/** Makes a multiline input with one line as tall as a single-line input. */
+const MULTILINE_PADDING = 13;
 /** Beyond this height a multiline input scrolls, so that it fits above the keyboard. */
 const MAX_MULTILINE_HEIGHT = 240;
 
@@ -63,9 +66,14 @@ export default function TextField({
   const error = lengthError ?? validationError;
   const isMultiline = lineCount !== undefined;
   const multilineStyle = isMultiline && {
-    minHeight: Math.min(lineCount * LINE_HEIGHT * fontScale + spacing.xxl, MAX_MULTILINE_HEIGHT),
+    minHeight: Math.min(
+      lineCount * LINE_HEIGHT * fontScale + 2 * MULTILINE_PADDING,
+      MAX_MULTILINE_HEIGHT,
+    ),
     maxHeight: MAX_MULTILINE_HEIGHT,
     lineHeight: LINE_HEIGHT,
+    paddingTop: MULTILINE_PADDING,
+    paddingBottom: MULTILINE_PADDING,
     // A native multiline input grows with its text, but a textarea does not by default.
     ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
   };
@@ -92,7 +100,8 @@ export default function TextField({
       <TextInput
         ref={inputRef}
         mode="outlined"
-        label={label}
+        label={<Text maxFontSizeMultiplier={maxFontScales.fieldLabel}>{label}</Text>}
+        maxFontSizeMultiplier={maxFontScales.fieldValue}
         aria-label={accessibilityLabel}
         aria-invalid={error !== undefined}
         accessibilityHint={error ?? warning ?? hint}

@@ -18,11 +18,7 @@ export default function ScreenHeader({ title, onBack, actions }: Props): ReactNo
       {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
       <View style={layout.fill}>
         {title !== undefined && (
-          <Typography
-            role="heading"
-            variant={onBack ? 'title' : 'display'}
-            maxFontSizeMultiplier={1.4}
-          >
+          <Typography role="heading" variant={onBack ? 'title' : 'display'}>
             {title}
           </Typography>
         )}

@@ -1,6 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { Text, type TextProps } from 'react-native';
-import { colors, textVariants, type ColorName, type TextVariant } from '../../theme/tokens';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import {
+  colors,
+  maxFontScales,
+  textVariants,
+  type ColorName,
+  type TextVariant,
+} from '../../theme/tokens';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -14,5 +20,17 @@ export default function Typography({
   style,
   ...textProps
 }: Props): ReactNode {
-  return <Text style={[textVariants[variant], { color: colors[color] }, style]} {...textProps} />;
+  const isTitle = variant === 'display' || variant === 'title';
+  return (
+    <Text
+      maxFontSizeMultiplier={isTitle ? maxFontScales.title : undefined}
+      style={[styles.text, textVariants[variant], { color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  // Without `minWidth`, a browser does not shrink text below its longest word.
+  text: { minWidth: 0 },
+});
