@@ -221,7 +221,7 @@ test.describe('empty states', () => {
     await launchGigList(page);
     await fillField(page, 'Search gigs', 'zebra');
     await expect(getVisibleText(page, /^No gig matches “zebra”/)).toBeVisible();
-    await pressButton(page, 'Start over');
+    await pressButton(page, 'Clear the search');
     await expectCardTitles(page, DEFAULT_TITLES);
   });
 

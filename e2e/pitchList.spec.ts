@@ -132,7 +132,7 @@ test.describe('500 pitches', () => {
     await fillField(page, 'Payment method note', 'Bank transfer');
     await pressButton(page, 'Confirm');
 
-    await expect(getButton(page, `Open agreement for ${name}`)).toBeInViewport();
+    await expect(getButton(page, `View agreement for ${name}`)).toBeInViewport();
   });
 
   test.describe('after a long brief is collapsed', () => {

@@ -46,6 +46,7 @@ export default function ProfileOverviewScreen({
   const addLinkButton = (
     <ActionButton
       isCompact
+      isFlush
       variant="text"
       icon="plus"
       label="Add link"

@@ -128,7 +128,7 @@ describe('on an agreed gig', () => {
 
   test('the accepted row links to its agreement', async () => {
     await openGigDetail(workspace);
-    await pressButton('Open agreement for Fern Studio');
+    await pressButton('View agreement for Fern Studio');
 
     expect(screen.getByText(buildAgreement().scope)).toBeOnTheScreen();
   });

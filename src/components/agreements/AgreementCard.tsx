@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatMoney } from '../../rules/moneyFormat';
 import type { Agreement, Milestone, Timestamp } from '../../rules/records';
 import { layout } from '../../theme/layout';
@@ -9,6 +9,9 @@ import Typography from '../ui/Typography';
 import AgreementStatusBadge from './AgreementStatusBadge';
 import DeadlineBadge from './DeadlineBadge';
 import MilestoneProgressBar from './MilestoneProgressBar';
+
+/** The badge moves below the title only when it would leave less than this width. */
+const MIN_TITLE_WIDTH = 130;
 
 interface Props {
   agreement: Agreement;
@@ -26,11 +29,15 @@ export default function AgreementCard({
   onPress,
 }: Props): ReactNode {
   const locale = useLocale();
+  const { fontScale } = useWindowDimensions();
   const { status, deadline, counterparty, amount, currency } = agreement;
   return (
     <SurfaceCard onPress={onPress}>
       <View style={layout.spreadRow}>
-        <Typography variant="heading" style={layout.shrink}>
+        <Typography
+          variant="heading"
+          style={[layout.grow, layout.shrink, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+        >
           {gigTitle}
         </Typography>
         {status === 'in_progress' ? (

@@ -36,6 +36,7 @@ export default function AgreementHeading({
         </View>
         <ActionButton
           isCompact
+          isFlush
           variant="text"
           icon="briefcase-outline"
           label="View gig"

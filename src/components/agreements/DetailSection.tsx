@@ -17,7 +17,7 @@ export default function DetailSection({ title, action, children }: Props): React
       <View style={styles.heading}>
         <SectionHeading
           title={title}
-          action={action && <ActionButton isCompact variant="text" {...action} />}
+          action={action && <ActionButton isCompact isFlush variant="text" {...action} />}
         />
       </View>
       {children}

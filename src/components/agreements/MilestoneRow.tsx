@@ -76,5 +76,5 @@ export default function MilestoneRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  details: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  details: { flex: 1, gap: spacing.xs, paddingVertical: spacing.sm },
 });

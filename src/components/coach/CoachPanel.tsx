@@ -1,6 +1,6 @@
 import { useLayoutState } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   COACH_CATEGORY_LABELS,
   type CoachCategory,
@@ -9,7 +9,7 @@ import {
   type CoachTarget,
 } from '../../rules/coach';
 import { formatCount } from '../../rules/plural';
-import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/tokens';
 import NoticeBanner from '../feedback/NoticeBanner';
 import DisclosureButton from '../ui/DisclosureButton';
 import type { IconName } from '../ui/GlyphIcon';
@@ -52,7 +52,7 @@ export default function CoachPanel({
   const collapsedPrompts = isCollapsible ? prompts.slice(0, COLLAPSED_PROMPT_COUNT) : prompts;
   const overflowCount = prompts.length - collapsedPrompts.length;
   return (
-    <View role="group" aria-label="Coach" style={layout.tightStack}>
+    <View role="group" aria-label="Coach" style={styles.panel}>
       {(isExpanded ? prompts : collapsedPrompts).map(({ ruleId, category, tip, target }) => (
         <NoticeBanner
           key={ruleId}
@@ -78,3 +78,7 @@ export default function CoachPanel({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.sm },
+});

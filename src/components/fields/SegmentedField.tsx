@@ -57,11 +57,24 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     overflow: 'hidden',
+    // The background shows through the gaps as dividers, also between wrapped rows.
+    gap: 1,
+    backgroundColor: colors.chipBorder,
     borderWidth: 1,
     borderColor: colors.fieldBorder,
     borderRadius: radii.field,
   },
-  invalid: { borderColor: colors.error },
-  segment: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
+  invalid: {
+    borderColor: colors.error,
+    outlineColor: colors.error,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs / 2,
+    backgroundColor: colors.surface,
+  },
   selected: { backgroundColor: colors.primaryContainer },
 });

@@ -57,12 +57,7 @@ export default function NoResultsView({
           : 'Keep just the words you remember best.'
       }
     >
-      <ActionButton
-        isCompact
-        variant="tonal"
-        label="Start over"
-        onPress={() => onChangeQuery('')}
-      />
+      <ActionButton variant="tonal" label="Clear the search" onPress={() => onChangeQuery('')} />
     </EmptyState>
   );
 }

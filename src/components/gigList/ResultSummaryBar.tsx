@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { hasFilters } from '../../rules/gigs/gigFilters';
 import { formatCount } from '../../rules/plural';
 import type { GigSortOrder } from '../../rules/records';
@@ -32,10 +32,10 @@ export default function ResultSummaryBar({
         {hasFilters(criteria.filters) && (
           <ActionButton
             isCompact
+            isFlush
             variant="text"
             label="Clear filters"
             onPress={onClearFilters}
-            style={styles.clearButton}
           />
         )}
       </View>
@@ -43,7 +43,3 @@ export default function ResultSummaryBar({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  clearButton: { paddingHorizontal: 0, paddingVertical: 0 },
-});

@@ -12,16 +12,18 @@ export default function IntroCard({ title, message, points }: IntroCardContent):
   return (
     <>
       <View style={styles.panel}>
-        {points.map(({ icon, label }, index) => (
-          <View key={label} style={[styles.point, { alignSelf: POINT_ALIGNMENTS[index] }]}>
-            <View style={styles.icon}>
-              <GlyphIcon name={icon} size={24} color="primary" />
+        <View style={styles.points}>
+          {points.map(({ icon, label }, index) => (
+            <View key={label} style={[styles.point, { alignSelf: POINT_ALIGNMENTS[index] }]}>
+              <View style={styles.icon}>
+                <GlyphIcon name={icon} size={24} color="primary" />
+              </View>
+              <Typography variant="heading" style={layout.shrink}>
+                {label}
+              </Typography>
             </View>
-            <Typography variant="heading" style={layout.shrink}>
-              {label}
-            </Typography>
-          </View>
-        ))}
+          ))}
+        </View>
       </View>
       <Typography role="heading" variant="display">
         {title}
@@ -37,12 +39,12 @@ const styles = StyleSheet.create({
   panel: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.md,
     marginBottom: spacing.sm,
     padding: spacing.lg,
     borderRadius: radii.modal,
     backgroundColor: colors.primary,
   },
+  points: { width: '100%', maxWidth: 360, alignSelf: 'center', gap: spacing.md },
   point: {
     flexDirection: 'row',
     alignItems: 'center',

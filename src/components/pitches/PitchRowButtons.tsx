@@ -63,8 +63,8 @@ export default function PitchRowButtons({ pitch, gig, actions }: PitchControlPro
           <ActionButton
             isCompact
             variant="tonal"
-            label="Open agreement"
-            accessibilityLabel={`Open agreement for ${applicantName}`}
+            label="View agreement"
+            accessibilityLabel={`View agreement for ${applicantName}`}
             onPress={() => actions.openAgreement(pitch)}
           />
         )}
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     paddingLeft: spacing.xs,
-    paddingRight: spacing.md,
+    paddingRight: spacing.lg,
     paddingBottom: spacing.md,
   },
   group: {

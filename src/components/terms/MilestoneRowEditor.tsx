@@ -80,6 +80,7 @@ export default function MilestoneRowEditor({
           </FieldRow>
           <ActionButton
             isCompact
+            isFlush
             variant="dangerText"
             icon="trash-can-outline"
             label="Remove"

@@ -24,6 +24,8 @@ interface Props {
   variant?: Variant;
   icon?: IconName;
   isCompact?: boolean;
+  /** Removes the padding, so that a text button aligns with the page margin. */
+  isFlush?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -36,6 +38,7 @@ export default function ActionButton({
   variant = 'primary',
   icon,
   isCompact = false,
+  isFlush = false,
   isDisabled = false,
   isBusy = false,
   style,
@@ -50,6 +53,7 @@ export default function ActionButton({
       style={[
         styles.button,
         isCompact ? styles.compact : styles.regular,
+        isFlush && styles.flush,
         background && { backgroundColor: colors[background] },
         style,
       ]}
@@ -74,5 +78,6 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: sizes.button, paddingHorizontal: spacing.lg },
   compact: { paddingHorizontal: spacing.md },
+  flush: { paddingHorizontal: 0, paddingVertical: 0 },
   label: { flexShrink: 1, textAlign: 'center' },
 });
