@@ -22,7 +22,7 @@ export const test = baseTest.extend({
   },
 });
 
-interface LaunchOptions {
+export interface LaunchOptions {
   /** Null launches a fresh install. */
   workspace?: Workspace | null;
   /** URL parameters that the dev entry reads. */

@@ -1,0 +1,77 @@
+import { getEmptyWorkspaceOptions, getFreePlanOptions } from './launchOptions';
+import type { ScreenState } from './screenState';
+import {
+  importFile,
+  openGig,
+  scrollToHeading,
+  suspendSaves,
+  tapButton,
+  tapControl,
+  tapTab,
+  typeText,
+} from './steps';
+
+const OPEN_PROFILE = tapTab('Profile');
+const OPEN_PREMIUM = [OPEN_PROFILE, tapButton('Get Premium')];
+
+export const PROFILE_STATES: Record<string, ScreenState> = {
+  profile: { steps: [OPEN_PROFILE], expectedText: 'Payment links' },
+  'profile-empty': {
+    getLaunchOptions: getEmptyWorkspaceOptions,
+    steps: [OPEN_PROFILE],
+    expectedText: /^No payment links yet/,
+  },
+  'profile-import-failed': {
+    steps: [OPEN_PROFILE, importFile('{'), scrollToHeading('Your data')],
+    expectedText: 'Nothing was imported',
+  },
+  'profile-offline-toast': {
+    getLaunchOptions: () => ({ isOnline: false }),
+    steps: [OPEN_PROFILE, tapButton('Restore Purchases')],
+    expectedText: /^Store unavailable/,
+  },
+  'profile-editor': {
+    steps: [OPEN_PROFILE, tapButton('Edit profile')],
+    expectedText: 'Edit profile',
+  },
+  'link-editor': {
+    steps: [OPEN_PROFILE, tapButton('Edit Business account')],
+    expectedText: 'Edit payment link',
+  },
+  'link-editor-invalid-toast': {
+    steps: [
+      OPEN_PROFILE,
+      tapButton('Add link'),
+      typeText('URL', 'http://pay.example'),
+      tapControl('button', 'Save'),
+    ],
+    expectedText: /^Link not saved/,
+  },
+  'privacy-and-terms': {
+    steps: [OPEN_PROFILE, tapButton('Privacy and terms')],
+    expectedText: 'Backups are up to you',
+  },
+  premium: { getLaunchOptions: getFreePlanOptions, steps: OPEN_PREMIUM, expectedText: /4\.99/ },
+  'premium-gig-limit': {
+    getLaunchOptions: getFreePlanOptions,
+    steps: [openGig('Loyalty cards'), tapButton('Publish')],
+    expectedText: 'The free plan includes one active gig',
+  },
+  'premium-busy': {
+    getLaunchOptions: getFreePlanOptions,
+    steps: [...OPEN_PREMIUM, suspendSaves, tapButton('Subscribe')],
+    expectedText: 'Subscribe',
+  },
+  'premium-store-unavailable': {
+    getLaunchOptions: (workspace) => ({
+      ...getFreePlanOptions(workspace),
+      settings: { billing: 'none' },
+    }),
+    steps: OPEN_PREMIUM,
+    expectedText: 'Try again',
+  },
+  'premium-subscribed': {
+    steps: [OPEN_PROFILE, tapButton('View Premium')],
+    expectedText: 'You have Premium',
+  },
+};

@@ -1,0 +1,79 @@
+import { INDEX_KEY } from '../../../src/storage/keys';
+import { fillField, openTab, pressButton } from '../controls';
+import type { Step } from './screenState';
+
+/** Matches the start of the name, because the longest workspace appends to every text. */
+export function tapButton(namePrefix: string): Step {
+  return (page) => pressButton(page, new RegExp(`^${namePrefix}`));
+}
+
+export function tapControl(role: 'button' | 'checkbox' | 'radio', name: string): Step {
+  return (page) => page.getByRole(role, { name, exact: true }).click();
+}
+
+export function tapCard(title: string): Step {
+  return (page) => pressButton(page, new RegExp(title));
+}
+
+export function tapTab(name: Parameters<typeof openTab>[1]): Step {
+  return (page) => openTab(page, name);
+}
+
+export function typeText(fieldName: string, text: string): Step {
+  return (page) => fillField(page, fieldName, text);
+}
+
+export function searchGigs(query: string): Step {
+  return (page) => page.getByLabel('Search gigs').fill(query);
+}
+
+/** Searches first, because the list mounts only its visible cards. */
+export function openGig(title: string): Step {
+  return async (page) => {
+    await searchGigs(title)(page);
+    await tapCard(title)(page);
+  };
+}
+
+export function scrollToHeading(name: string): Step {
+  return (page) => page.getByRole('heading', { name }).evaluate((node) => node.scrollIntoView());
+}
+
+export function pastePitch(message: string): Step {
+  return async (page) => {
+    await page.evaluate((text) => navigator.clipboard.writeText(text), message);
+    await pressButton(page, 'Paste a pitch');
+  };
+}
+
+export function importFile(content: string): Step {
+  return async (page) => {
+    const fileChooser = page.waitForEvent('filechooser');
+    await pressButton(page, 'Import data');
+    const file = {
+      name: 'export.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from(content),
+    };
+    await (await fileChooser).setFiles(file);
+  };
+}
+
+export const failStorageWrites: Step = (page) =>
+  page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The quota is exceeded.', 'QuotaExceededError');
+    };
+  });
+
+/** A save waits for a Web Lock, so it stays pending when no lock is granted. */
+export const suspendSaves: Step = (page) =>
+  page.evaluate(() => {
+    navigator.locks.request = () => new Promise(() => {});
+  });
+
+export const restartWithCorruptIndex: Step = async (page) => {
+  await page.getByLabel('Search gigs').waitFor();
+  await page.evaluate((key) => localStorage.setItem(key, '{'), INDEX_KEY);
+  await page.reload();
+};
