@@ -48,7 +48,7 @@ describe('formatDate', () => {
   });
 
   test('isolates a right-to-left date', () => {
-    expect(formatDate('2027-03-15', 'ar-EG')).toBe('\u2068١٥ مارس ٢٠٢٧\u2069');
+    expect(formatDate('2027-03-15', 'ar-EG')).toBe('\u200e\u2068١٥ مارس ٢٠٢٧\u2069');
   });
 
   test('shows a date selected in New York as the same day in Auckland', () => {

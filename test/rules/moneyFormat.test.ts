@@ -31,7 +31,7 @@ describe('formatMoney', () => {
 
   test('isolates a right-to-left amount', () => {
     expect(formatMoney('450', { locale: 'ar-EG', currency: 'EGP' })).toMatch(
-      /^\u2068.*٤٥٠.*\u2069$/,
+      /^\u200e\u2068.*٤٥٠.*\u2069$/,
     );
   });
 });
