@@ -1,5 +1,6 @@
 import { compareAmounts, normalizeAmount } from './amounts';
 import { CURRENCIES, getInputSymbols, getMinorUnits } from './currencies';
+import { normalizeDigits } from './integers';
 import { formatAmountInput, getCurrencySymbol } from './moneyFormat';
 import { getNumberSeparators, normalizeNumberText } from './numberSeparators';
 import type { Amount, CurrencyCode } from './records';
@@ -17,11 +18,15 @@ const MAX_INPUT_LENGTH = 64;
 
 const NEGATIVE_MESSAGE = 'An amount can’t be negative.';
 const NOT_A_NUMBER_MESSAGE = 'Write the amount in digits only, like 450.';
+const RANGE_MESSAGE = 'Enter one amount, not a range.';
 
 const THOUSANDS_GROUPING = /^[1-9]\d{0,2}([., '])\d{3}(?:\1\d{3})*$/;
 const INDIAN_GROUPING = /^[1-9]\d?([, ])(?:\d{2}\1)+\d{3}$/;
 /** Marks an amount as having no minor units: `450,-` in Europe and `450/-` in South Asia. */
 const WHOLE_AMOUNT_SUFFIX = /[.,/][-–—]{1,2}$/;
+const AMOUNT_RANGE = /\d\D*(?:[-–—~〜]|to)\D*\d/;
+/** Adjacent spreadsheet cells are copied with a tab between them, which is not a group separator. */
+const TAB_SEPARATED_AMOUNTS = /\d *\t\s*\d/;
 
 /** Returns a user-facing error if the decimal string `amount` is invalid in `currency`. */
 export function validateAmount(amount: string, currency: CurrencyCode): string | undefined {
@@ -43,6 +48,8 @@ export function parseAmount(text: string, format: MoneyFormat): AmountResult {
   const input = normalizeNumberText(text).trim();
   if (input.length > MAX_INPUT_LENGTH)
     return { ok: false, reason: 'That’s too long for an amount.' };
+  if (TAB_SEPARATED_AMOUNTS.test(normalizeDigits(text)))
+    return { ok: false, reason: RANGE_MESSAGE };
 
   const numberText = removeCurrencySymbols(input, format).replace(WHOLE_AMOUNT_SUFFIX, '');
   const characterError = validateCharacters(numberText, format.currency);
@@ -78,7 +85,7 @@ function removeCurrencySymbols(input: string, format: MoneyFormat): string {
 function validateCharacters(numberText: string, currency: CurrencyCode): string | undefined {
   if (numberText === '') return 'Enter an amount.';
   if (/^[-−–]/.test(numberText)) return NEGATIVE_MESSAGE;
-  if (/\d ?(?:[-–—]|to)\D*\d/.test(numberText)) return 'Enter one amount, not a range.';
+  if (AMOUNT_RANGE.test(numberText)) return RANGE_MESSAGE;
   const otherCharacters = numberText.replace(/[\d., ']/g, '');
   if (isOtherCurrencySymbol(otherCharacters, currency)) {
     return `That looks like another currency. Enter the amount in ${currency}.`;

@@ -64,6 +64,10 @@ describe('parseAmount', () => {
     ['en-US', 'USD', '450 eur', 'another currency'],
     ['en-US', 'USD', 'CA$450', 'another currency'],
     ['en-US', 'USD', '$400 - $700', 'not a range'],
+    ['en-US', 'USD', '400\t700', 'not a range'],
+    ['de-DE', 'EUR', '400 € - 700 €', 'not a range'],
+    ['ja-JP', 'JPY', '42,000円  〜  77,000円', 'not a range'],
+    ['ja-JP', 'JPY', '42,000円～77,000円', 'not a range'],
     ['en-US', 'USD', '1000000000000', 'too large'],
     ['en-US', 'USD', ' ', 'Enter an amount'],
   ])('in %s and %s rejects %j with "%s"', (locale, currency, text, cause) => {
