@@ -1,3 +1,5 @@
+import { removeFormatControls } from '../bidi';
+
 /** The value of a field that turns typed text into chips, such as tags or skills. */
 export interface ListInput {
   items: readonly string[];
@@ -5,15 +7,17 @@ export interface ListInput {
   text: string;
 }
 
-const SEPARATOR = /[,;\n\r\t，、；،]/;
-const LEADING_MARKER = /^(?:#|[-*•]\s)\s*/;
+/** A middle dot separates only after a space, because Catalan uses it inside words. */
+const SEPARATOR = /[,;|•\n\r\t，、；،]|\s·/;
+const HASHTAG_BOUNDARY = /\s[#＃]/g;
+const LEADING_MARKER = /^(?:[#＃]|(?:[-*·]|\d{1,2}[.)])\s)\s*/;
 
 function getComparisonKey(item: string): string {
   return item.normalize('NFC').toLowerCase();
 }
 
 function cleanItem(text: string): string {
-  return text.trim().replace(LEADING_MARKER, '').replace(/\s+/g, ' ');
+  return removeFormatControls(text).trim().replace(LEADING_MARKER, '').replace(/\s+/g, ' ');
 }
 
 export function hasSeparator(text: string): boolean {
@@ -24,7 +28,7 @@ export function hasSeparator(text: string): boolean {
 export function commitListText({ items, text }: ListInput): ListInput {
   const committedItems = [...items];
   const keys = new Set(items.map(getComparisonKey));
-  for (const item of text.replaceAll(' #', ',').split(SEPARATOR).map(cleanItem)) {
+  for (const item of text.replace(HASHTAG_BOUNDARY, ',').split(SEPARATOR).map(cleanItem)) {
     const key = getComparisonKey(item);
     if (item === '' || keys.has(key)) continue;
     keys.add(key);
