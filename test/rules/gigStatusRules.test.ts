@@ -14,6 +14,7 @@ const INPUT = { gigId: 'gig-1' };
 const DRAFT_GIG = buildGig({ status: 'draft', publishedAt: null });
 const ARCHIVED_GIG = buildGig({ status: 'archived' });
 const OTHER_ACTIVE_GIG = buildGig({ id: 'gig-2' });
+const LAPSED_ENTITLEMENT = { ...PREMIUM_ENTITLEMENT, expiresAt: NOW, willRenew: false };
 
 describe('publishGig', () => {
   test('makes a draft active', () => {
@@ -23,10 +24,18 @@ describe('publishGig', () => {
 
   test.each([
     ['free', null],
-    ['lapsed', { ...PREMIUM_ENTITLEMENT, expiresAt: NOW, willRenew: false }],
+    ['lapsed', LAPSED_ENTITLEMENT],
   ])('rejects a second active gig on a %s plan', (_name, entitlement) => {
     const workspace = buildWorkspace({ gigs: [DRAFT_GIG, OTHER_ACTIVE_GIG], entitlement });
     expect(getRuleError(publishGig, workspace, INPUT).code).toBe('active_gig_limit');
+  });
+
+  test('succeeds on a lapsed plan once no other gig is active', () => {
+    const workspace = buildWorkspace({
+      gigs: [DRAFT_GIG, buildGig({ id: 'gig-2', status: 'completed' })],
+      entitlement: LAPSED_ENTITLEMENT,
+    });
+    expect(applyRule(publishGig, workspace, INPUT).gigs[0].status).toBe('active');
   });
 
   test('allows a second active gig on Premium', () => {
@@ -67,6 +76,14 @@ describe('restoreGig', () => {
   test('fails when the free plan is at its limit', () => {
     const workspace = buildWorkspace({ gigs: [ARCHIVED_GIG, OTHER_ACTIVE_GIG] });
     expect(getRuleError(restoreGig, workspace, INPUT).code).toBe('active_gig_limit');
+  });
+
+  test('succeeds beside an active gig on Premium', () => {
+    const workspace = buildWorkspace({
+      gigs: [ARCHIVED_GIG, OTHER_ACTIVE_GIG],
+      entitlement: PREMIUM_ENTITLEMENT,
+    });
+    expect(applyRule(restoreGig, workspace, INPUT).gigs[0].status).toBe('draft');
   });
 
   test('reopens the pitches of a completed gig and keeps its agreement as history', () => {

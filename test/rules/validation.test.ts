@@ -128,6 +128,20 @@ describe('validateAgreement', () => {
     expect(validateAgreement(agreement, 'USD').upfrontPct).toContain('from 1 to 100');
   });
 
+  test.each([1, 100])('accepts an upfront share of %d percent', (upfrontPct) => {
+    const agreement = buildAgreement({ paymentTerms: 'upfront_pct', upfrontPct });
+    expect(validateAgreement(agreement, 'USD')).toEqual({});
+  });
+
+  test.each([
+    ['scope', createText(20)],
+    ['scope', createText(5000)],
+    ['amount', '999999999999.99'],
+    ['paymentMethodNote', createText(200)],
+  ])('accepts %s at its limit (case %#)', (field, value) => {
+    expect(validateAgreement(buildAgreement({ [field]: value }), 'USD')).toEqual({});
+  });
+
   test('accepts a deadline in the past', () => {
     expect(validateAgreement(buildAgreement({ deadline: '2020-01-01' }), 'USD')).toEqual({});
   });

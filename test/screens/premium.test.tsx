@@ -105,6 +105,15 @@ describe('the active gig limit', () => {
     expect(screen.getByText(/ended on Dec 8, 2026\. Your 2 active gigs stay/)).toBeOnTheScreen();
   });
 
+  test('is checked against the cache while the store has not responded', async () => {
+    await publishPastLimit({
+      billing: { ...createFakeBilling(), getEntitlement: () => new Promise(() => {}) },
+      workspace: buildWorkspace({ gigs: [buildGig()], entitlement: PREMIUM_ENTITLEMENT }),
+    });
+
+    expect(screen.getByText('Gig published')).toBeOnTheScreen();
+  });
+
   test('subscribing returns to the draft, one tap from publishing it', async () => {
     await publishPastLimit();
     await pressButton('Subscribe');
