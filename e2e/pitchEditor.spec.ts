@@ -1,13 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { buildGig, buildWorkspace } from '../test/support/builders';
-import { fillField, getButton, getField, pressButton } from './support/controls';
+import { copyText, fillField, getButton, getField, pressButton } from './support/controls';
 import { launchApp, test } from './support/fixtures';
 
 const GIG_CARD_NAME = /Logo for a corner café/;
-
-function copyText(page: Page, text: string) {
-  return page.evaluate((value) => navigator.clipboard.writeText(value), text);
-}
 
 function copyPitch(page: Page, applicantName: string) {
   return copyText(page, `We can do it for $450, ready in 2 weeks.\n\nThanks,\n${applicantName}`);

@@ -25,3 +25,16 @@ export function fillField(page: Page, name: string, text: string) {
 export function openTab(page: Page, name: 'Gigs' | 'Agreements' | 'Profile') {
   return page.getByRole('tab', { name }).click();
 }
+
+export function selectRadio(page: Page, name: string | RegExp) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+/** Returns the button of a gig card, an agreement card or a pitch row that contains `title`. */
+export function getCard(page: Page, title: string) {
+  return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
+}
+
+export function copyText(page: Page, text: string) {
+  return page.evaluate((value) => navigator.clipboard.writeText(value), text);
+}
