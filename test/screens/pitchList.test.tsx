@@ -28,6 +28,14 @@ function openPitchList(pitches: Pitch[] = [FERN_PITCH, INKWELL_PITCH]) {
 }
 
 describe('comparing', () => {
+  test('a row previews a pasted email without its headers', async () => {
+    await openPitchList([
+      buildPitch({ message: 'From: Fern <hi@fern.example>\nSubject: Logo\n\nThree concepts.' }),
+    ]);
+
+    expect(screen.getByText('Three concepts.')).toBeOnTheScreen();
+  });
+
   test('a row shows the price, days, budget position, wait and message', async () => {
     await openPitchList([FERN_PITCH]);
 

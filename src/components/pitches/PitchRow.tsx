@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../rules/moneyFormat';
 import { formatBudgetPosition } from '../../rules/pitches/budgetPosition';
 import { formatCount } from '../../rules/plural';
+import { parseMessage } from '../../rules/pitchText/message';
 import type { Timestamp } from '../../rules/records';
+import { truncateText } from '../../rules/validation';
 import { layout } from '../../theme/layout';
 import { radii, spacing } from '../../theme/tokens';
 import { useLocale } from '../LocaleContext';
@@ -21,8 +23,10 @@ interface Props extends PitchControlProps {
   now: Timestamp;
 }
 
+/** Omits the email headers and chat timestamps of a pasted message. */
 function getMessagePreview(message: string): string {
-  return [...message.replace(/\s+/g, ' ')].slice(0, MESSAGE_PREVIEW_LENGTH).join('');
+  const text = parseMessage(message).body || message;
+  return truncateText(text.replace(/\s+/g, ' '), MESSAGE_PREVIEW_LENGTH);
 }
 
 function PitchRow({ pitch, gig, now, actions }: Props): ReactNode {
