@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../theme/tokens';
 
-/** Closes the sheet on a tap. Screen readers use the Close button instead. */
+/** Ignores taps, so that a double tap on the opening button does not close the sheet again. */
 export default function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode {
   return (
     <BottomSheetBackdrop
@@ -11,6 +11,7 @@ export default function SheetBackdrop({ style, ...props }: BottomSheetBackdropPr
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
+      pressBehavior="none"
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}

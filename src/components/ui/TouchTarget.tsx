@@ -8,13 +8,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { sizes } from '../../theme/tokens';
+import { detectSecondTap } from './doubleTap';
 
 export interface TouchTargetProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
-/** The base of every control: a button role, the minimum touch size and a pressed state. */
+/** The base of every control: a role, the minimum size, a pressed state, one press per double tap. */
 export default function TouchTarget({
   role = 'button',
   style,
@@ -33,7 +34,9 @@ export default function TouchTarget({
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (!detectSecondTap(event)) onPress();
+      }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...(needsSpaceHandler && { onKeyDown: handleKeyDown })}
       {...pressableProps}
