@@ -9,11 +9,16 @@ export interface Confirmation {
   isDestructive?: boolean;
 }
 
+export interface OpenDialog {
+  dismiss: () => void;
+  setIsCovered: (isCovered: boolean) => void;
+}
+
 export interface Dialogs {
   /** Resolves to whether the user confirmed. */
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
-  /** Hides the screens from screen readers until the returned function is called. */
-  registerDialog: (onDismiss: () => void) => () => void;
+  /** Hides everything below `dialog` from screen readers until the returned function is called. */
+  registerDialog: (dialog: OpenDialog) => () => void;
   dismissDialogs: () => void;
 }
 

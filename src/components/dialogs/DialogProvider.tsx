@@ -1,17 +1,24 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { layout } from '../../theme/layout';
 import ConfirmationDialog, { type ConfirmationRequest } from './ConfirmationDialog';
-import { DialogContext, type Dialogs } from './DialogContext';
+import { DialogContext, type Dialogs, type OpenDialog } from './DialogContext';
 
 export default function DialogProvider({ children }: { children: ReactNode }): ReactNode {
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const [dismissHandlers] = useState(() => new Set<() => void>());
 
-  const dialogs = useMemo<Dialogs>(
-    () => ({
+  const [dialogs] = useState<Dialogs>(() => {
+    let dialogStack: readonly OpenDialog[] = [];
+
+    function setDialogStack(stack: readonly OpenDialog[]): void {
+      dialogStack = stack;
+      setIsDialogOpen(stack.length > 0);
+      stack.forEach((dialog) => dialog.setIsCovered(dialog !== stack.at(-1)));
+    }
+
+    return {
       requestConfirmation: (confirmation) =>
         new Promise((resolve) => {
           setRequest({
@@ -22,18 +29,13 @@ export default function DialogProvider({ children }: { children: ReactNode }): R
             },
           });
         }),
-      registerDialog: (onDismiss) => {
-        dismissHandlers.add(onDismiss);
-        setIsDialogOpen(true);
-        return () => {
-          dismissHandlers.delete(onDismiss);
-          setIsDialogOpen(dismissHandlers.size > 0);
-        };
+      registerDialog: (dialog) => {
+        setDialogStack([...dialogStack, dialog]);
+        return () => setDialogStack(dialogStack.filter((other) => other !== dialog));
       },
-      dismissDialogs: () => dismissHandlers.forEach((onDismiss) => onDismiss()),
-    }),
-    [dismissHandlers],
-  );
+      dismissDialogs: () => dialogStack.forEach((dialog) => dialog.dismiss()),
+    };
+  });
 
   return (
     <DialogContext value={dialogs}>

@@ -1,11 +1,12 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../theme/layout';
 import { colors, radii, spacing } from '../../theme/tokens';
 import ButtonRow from '../layout/ButtonRow';
+import TouchTarget from '../ui/TouchTarget';
 import { useDialogs } from './DialogContext';
 import ModalFrame from './ModalFrame';
 
@@ -28,17 +29,22 @@ export default function ModalDialog({ title, onDismiss, children, actions }: Pro
   const insets = useSafeAreaInsets();
   const { registerDialog } = useDialogs();
   const dismissDialog = useEffectEvent(onDismiss);
-  useEffect(() => registerDialog(() => dismissDialog()), [registerDialog]);
+  const [isCovered, setIsCovered] = useState(false);
+  useEffect(
+    () => registerDialog({ dismiss: () => dismissDialog(), setIsCovered }),
+    [registerDialog],
+  );
 
   return (
     <Portal>
       <KeyboardAvoidingView
+        aria-hidden={isCovered}
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={styles.overlay}
       >
         <Animated.View aria-hidden entering={BACKDROP_ANIMATION} style={StyleSheet.absoluteFill}>
-          <Pressable tabIndex={-1} onPress={onDismiss} style={styles.backdrop} />
+          <TouchTarget tabIndex={-1} onPress={onDismiss} style={styles.backdrop} />
         </Animated.View>
         <ModalFrame
           title={title}
