@@ -3,9 +3,9 @@ import { createSampleWorkspace } from '../../dev/sampleWorkspace';
 import { NOW } from '../../test/support/builders';
 import { test } from '../support/fixtures';
 import { SCREEN_STATES } from '../support/screens/allStates';
+import { createLongestWorkspace } from '../support/screens/longestWorkspace';
 import { openScreenState, waitForAnimations } from '../support/screens/screenState';
 import { applyFontScale } from './fontScale';
-import { createLongestWorkspace } from './longestWorkspace';
 
 const VIEWPORTS = [
   { width: 390, height: 844 },
@@ -21,6 +21,10 @@ const WORKSPACES = { sample: SAMPLE_WORKSPACE, longest: createLongestWorkspace(S
 async function captureViewport(page: Page, viewport: ViewportSize, path: string) {
   await page.setViewportSize(viewport);
   await waitForAnimations(page);
+  // The sheet starts to animate its height only after it has measured the new viewport.
+  for (const modal of await page.getByRole('dialog').elementHandles()) {
+    await modal.waitForElementState('stable');
+  }
   await page.screenshot({ path });
 }
 

@@ -48,7 +48,7 @@ export default function ModalFrame({ title, onDismiss, children, style }: Props)
 
 const styles = StyleSheet.create({
   frame: { flexShrink: 1, outlineStyle: 'solid', outlineWidth: 0 },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -24,7 +24,12 @@ export default function ToastMessage({
         name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
         color="onPrimary"
       />
-      <Typography role={isError ? 'alert' : 'status'} color="onPrimary" style={styles.message}>
+      <Typography
+        role={isError ? 'alert' : 'status'}
+        color="onPrimary"
+        numberOfLines={6}
+        style={styles.message}
+      >
         {message}
       </Typography>
       {action && (
@@ -49,6 +54,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   error: { backgroundColor: colors.error },
-  message: { flexShrink: 1, paddingVertical: spacing.md },
+  message: { flexShrink: 1, marginVertical: spacing.md },
   action: { alignItems: 'flex-end' },
 });

@@ -1,5 +1,5 @@
-import { LIMITS, type Bounds } from '../../src/rules/limits';
-import type { Workspace } from '../../src/rules/workspace';
+import { LIMITS, type Bounds } from '../../../src/rules/limits';
+import type { Workspace } from '../../../src/rules/workspace';
 
 const MAX_AMOUNT = '999999999999.99';
 /** A sample agreement has at most three milestones, whose sum must not exceed `MAX_AMOUNT`. */
