@@ -14,14 +14,17 @@ export interface MoneyFormat {
 export type AmountResult = { ok: true; value: Amount } | { ok: false; reason: string };
 
 const EXCLUSIVE_MAX_AMOUNT = '1000000000000';
-const MAX_INPUT_LENGTH = 64;
+const MAX_AMOUNT_TEXT_LENGTH = 64;
 
 const NEGATIVE_MESSAGE = 'An amount can’t be negative.';
 const NOT_A_NUMBER_MESSAGE = 'Write the amount in digits only, like 450.';
 const RANGE_MESSAGE = 'Enter one amount, not a range.';
+const SEPARATOR_MESSAGE = 'Check the separators, or leave them out, like 1200.';
 
 const THOUSANDS_GROUPING = /^[1-9]\d{0,2}([., '])\d{3}(?:\1\d{3})*$/;
 const INDIAN_GROUPING = /^[1-9]\d?([, ])(?:\d{2}\1)+\d{3}$/;
+/** One separator before three or more digits, as in `1,200`, `1500,000` and `10,0000`. */
+const POSSIBLE_GROUPING = /^[1-9]\d*[.,]\d{3,}$/;
 /** Marks an amount as having no minor units: `450,-` in Europe and `450/-` in South Asia. */
 const WHOLE_AMOUNT_SUFFIX = /[.,/][-–—]{1,2}$/;
 const AMOUNT_RANGE = /\d\D*(?:[-–—~〜]|to)\D*\d/;
@@ -46,7 +49,7 @@ export function validateAmount(amount: string, currency: CurrencyCode): string |
 /** Parses user input in the notation of any locale. `reason` is shown to the user verbatim. */
 export function parseAmount(text: string, format: MoneyFormat): AmountResult {
   const input = normalizeNumberText(text).trim();
-  if (input.length > MAX_INPUT_LENGTH)
+  if (input.length > MAX_AMOUNT_TEXT_LENGTH)
     return { ok: false, reason: 'That’s too long for an amount.' };
   if (TAB_SEPARATED_AMOUNTS.test(normalizeDigits(text)))
     return { ok: false, reason: RANGE_MESSAGE };
@@ -62,10 +65,9 @@ export function parseAmount(text: string, format: MoneyFormat): AmountResult {
 
 /** Returns `input` in lower case, without the code and symbols of `format.currency` at its ends. */
 function removeCurrencySymbols(input: string, format: MoneyFormat): string {
-  const inputSymbols = getInputSymbols(format.currency);
+  const inputSymbols = [format.currency, ...getInputSymbols(format.currency)];
   const abbreviations = inputSymbols.filter((symbol) => /[a-z/]$/i.test(symbol));
   const symbols = [
-    format.currency,
     normalizeNumberText(getCurrencySymbol(format)),
     ...inputSymbols,
     // The period in `Rs.500` belongs to the symbol and is not a decimal separator.
@@ -103,22 +105,24 @@ function isOtherCurrencySymbol(lowerCaseText: string, currency: CurrencyCode): b
 function resolveSeparators(numberText: string, { locale, currency }: MoneyFormat): AmountResult {
   const asInteger = parseGroupedInteger(numberText);
   const asDecimal = parseDecimal(numberText);
-  if (asInteger === undefined || asDecimal === undefined) {
-    const value = asInteger ?? asDecimal;
-    return value === undefined
-      ? { ok: false, reason: 'Check the separators, or leave them out, like 1200.' }
-      : { ok: true, value };
+  if (asDecimal === undefined || !POSSIBLE_GROUPING.test(numberText)) {
+    return createAmountResult(asInteger ?? asDecimal);
   }
 
-  // Both parses succeed only for a single separator followed by three digits, such as `1.200`.
   const { decimal, group } = getNumberSeparators(locale);
   const hasDecimalSeparator = numberText.includes(decimal);
   const allowsThreeDecimals = getMinorUnits(currency) === 3;
-  if (hasDecimalSeparator && allowsThreeDecimals) return { ok: true, value: asDecimal };
   if (!hasDecimalSeparator && (numberText.includes(group) || !allowsThreeDecimals)) {
-    return { ok: true, value: asInteger };
+    return createAmountResult(asInteger);
+  }
+  if (asInteger === undefined || (hasDecimalSeparator && allowsThreeDecimals)) {
+    return createAmountResult(asDecimal);
   }
   return { ok: false, reason: describeAmbiguity(asInteger, asDecimal, { locale, currency }) };
+}
+
+function createAmountResult(value: Amount | undefined): AmountResult {
+  return value === undefined ? { ok: false, reason: SEPARATOR_MESSAGE } : { ok: true, value };
 }
 
 function parseGroupedInteger(text: string): Amount | undefined {
