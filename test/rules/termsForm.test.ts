@@ -63,10 +63,13 @@ describe('terms', () => {
     expect(parseTerms(values, { ...CONTEXT, format }).fields.amount).toBe(amount);
   });
 
-  test.each(['30', ' 30 % ', '%30', '٣٠'])('parses the percentage %j', (upfrontPct) => {
-    const values = buildValues({ paymentTerms: 'upfront_pct', upfrontPct });
-    expect(parseTerms(values).fields.upfrontPct).toBe(30);
-  });
+  test.each(['30', ' 30 % ', '%30', '٣٠', '٣٠٪', '３０％'])(
+    'parses the percentage %j',
+    (upfrontPct) => {
+      const values = buildValues({ paymentTerms: 'upfront_pct', upfrontPct });
+      expect(parseTerms(values).fields.upfrontPct).toBe(30);
+    },
+  );
 
   test.each(['', '0', '101', '12.5', '1%0'])('rejects the percentage %j', (upfrontPct) => {
     const values = buildValues({ paymentTerms: 'upfront_pct', upfrontPct });

@@ -139,7 +139,7 @@ function parseValidRows(rows: readonly MilestoneRow[], format: MoneyFormat): Mil
 
 /** Parses an integer with an optional percent sign. Returns NaN for any other `text`. */
 export function parsePercentage(text: string): number {
-  return parseInteger(text.replace(/^\s*%|%\s*$/, '')) ?? NaN;
+  return parseInteger(text.replace(/^\s*[%％\u066a]|[%％\u066a]\s*$/, '')) ?? NaN;
 }
 
 export function parseTermsForm(
