@@ -11,7 +11,8 @@ import {
 } from './matchContext';
 
 interface DurationMention {
-  dayCount: number;
+  /** Undefined when the quantity is unsupported. */
+  dayCount: number | undefined;
   isWorkingDays: boolean;
   context: MatchContext;
 }
@@ -44,6 +45,14 @@ const DURATION = new RegExp(
     String.raw`(?:(business|working|work|calendar|full) ?)?(${Object.keys(HOURS_PER_UNIT).join('|')})s?\b( and a half)?`,
   'gi',
 );
+
+/** `DURATION` matches only the last number of these. Each pattern ends where that match ends. */
+const UNSUPPORTED_QUANTITIES: Record<string, RegExp> = {
+  list: /(?:^|\s)\d\d?(?:, |\/)\d\d?(?:,? and |,? or |, |\/)\d+[a-z ]+$/i,
+  fraction: /(?:\b1\/|(?:^|\s)\.)\d+[a-z -]+$/i,
+  hundreds: new RegExp(`hundred (?:and )?${NUMBER_WORD}[a-z ]+$`, 'i'),
+};
+const QUANTITY_WINDOW_LENGTH = 12;
 
 /** "A week" is a duration only in this context. Elsewhere it is a frequency: "3 posts a week". */
 const DURATION_INTRODUCTION =
@@ -140,11 +149,17 @@ function findDurationMentions(text: string): DurationMention[] {
     if (unitHours === 1 && (hourCount % 24 !== 0 || !matchesContext(TURNAROUND, context)))
       return [];
     return {
-      dayCount: Math.ceil(hourCount / 24),
+      dayCount: hasUnsupportedQuantity(text, match) ? undefined : Math.ceil(hourCount / 24),
       isWorkingDays: /business|work/.test(qualifier),
       context,
     };
   });
+}
+
+function hasUnsupportedQuantity(text: string, match: RegExpExecArray): boolean {
+  const start = Math.max(0, match.index - QUANTITY_WINDOW_LENGTH);
+  const windowText = text.slice(start, match.index + match[0].length);
+  return Object.values(UNSUPPORTED_QUANTITIES).some((pattern) => pattern.test(windowText));
 }
 
 function parseQuantity(quantity: string): number {

@@ -31,6 +31,11 @@ test.each([
   ['a question', 'Is the event 2 days or just one?'],
   ['phases', "It's 2 weeks of design and 2 weeks of build"],
   ['alternatives', 'Basic is 3 days. Premium is 7 days.'],
+  ['a list of alternatives', 'Delivery 7, 10 and 14 days respectively'],
+  ['alternatives between slashes', 'Delivery in 7/10/14 days'],
+  ['a fraction', 'Done in 1 1/2 weeks'],
+  ['a decimal without its leading zero', 'It will take .5 weeks'],
+  ['hundreds in words', 'I need one hundred twenty days'],
   ['a duration of something else', 'The paint needs 2 days to cure'],
   ['a duration above the limit', 'Done in 4,000 days'],
 ])('leaves the delivery time blank for %s', (_description, text) => {
