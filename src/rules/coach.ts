@@ -1,11 +1,10 @@
 import { compareAmounts, multiplyAmount } from './amounts';
 import { findById } from './collections';
-import { createNotFoundFailure } from './failures';
 import { formatMoney } from './moneyFormat';
 import { isOpenForPitches, isReplyOverdue } from './pitches/replyStatus';
 import { findAgreementInProgress, getGigPitches } from './queries';
 import type { Agreement, CoachDismissal, CurrencyCode, Gig, Id, Timestamp } from './records';
-import { createSuccess, type Rule } from './rule';
+import { createNotFoundFailure, createSuccess, type Rule } from './rule';
 import { countCharacters } from './validation';
 import type { Workspace } from './workspace';
 

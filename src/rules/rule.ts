@@ -58,3 +58,8 @@ export function createSuccess(workspace: Workspace, value?: unknown): RuleSucces
 export function createFailure(code: RuleErrorCode, message: string): RuleFailure {
   return { ok: false, error: { code, message } };
 }
+
+/** `noun` is the user-facing name of the record type, such as `pitch`. */
+export function createNotFoundFailure(noun: string): RuleFailure {
+  return createFailure('not_found', `This ${noun} no longer exists.`);
+}

@@ -1,7 +1,6 @@
 import { findById } from '../collections';
-import { createNotFoundFailure } from '../failures';
 import type { Agreement, Id } from '../records';
-import { createFailure, type RuleFailure } from '../rule';
+import { createFailure, createNotFoundFailure, type RuleFailure } from '../rule';
 import type { Workspace } from '../workspace';
 
 export type AgreementLookup = { ok: true; agreement: Agreement } | RuleFailure;

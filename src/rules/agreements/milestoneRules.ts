@@ -1,8 +1,7 @@
 import { findById, haveSameItems } from '../collections';
-import { createNotFoundFailure } from '../failures';
 import { getAgreementMilestones } from '../queries';
 import type { Agreement, Id, Milestone, MilestoneFields } from '../records';
-import { createFailure, createSuccess, type Rule } from '../rule';
+import { createFailure, createNotFoundFailure, createSuccess, type Rule } from '../rule';
 import { patchById, patchItem, patchItems, removeById } from '../updates';
 import { getFirstError } from '../validation';
 import type { Workspace } from '../workspace';

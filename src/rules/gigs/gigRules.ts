@@ -1,9 +1,8 @@
 import { findById } from '../collections';
-import { createNotFoundFailure } from '../failures';
 import { validateAmount } from '../money';
 import { getGigAgreements, getGigPitches } from '../queries';
 import type { CurrencyCode, Gig, GigFields, Id } from '../records';
-import { createFailure, createSuccess, type Rule } from '../rule';
+import { createFailure, createNotFoundFailure, createSuccess, type Rule } from '../rule';
 import { patchById, removeById, removeItems } from '../updates';
 import { getFirstError } from '../validation';
 import type { Workspace } from '../workspace';

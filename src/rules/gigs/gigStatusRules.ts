@@ -1,11 +1,10 @@
 import { cancelAgreement } from '../agreements/agreementStatusRules';
 import { findById } from '../collections';
-import { createNotFoundFailure } from '../failures';
 import { reopenGigPitches } from '../pitches/pitchRules';
 import { ACTIVE_GIG_LIMIT_FAILURE, canActivateGig } from '../plan';
 import { findAgreementInProgress, getGigPitches } from '../queries';
 import type { Id } from '../records';
-import { createFailure, createSuccess, type Rule } from '../rule';
+import { createFailure, createNotFoundFailure, createSuccess, type Rule } from '../rule';
 import { patchById } from '../updates';
 
 export const publishGig: Rule<{ gigId: Id }> = (workspace, { gigId }, { now }) => {

@@ -1,7 +1,6 @@
 import { findById } from '../collections';
-import { createNotFoundFailure } from '../failures';
 import type { Id, SavedSearchFields } from '../records';
-import { createFailure, createSuccess, type Rule } from '../rule';
+import { createFailure, createNotFoundFailure, createSuccess, type Rule } from '../rule';
 import { removeById } from '../updates';
 import { getFirstError } from '../validation';
 import { validateSavedSearch } from './gigValidation';

@@ -1,8 +1,8 @@
 import { findById } from '../collections';
-import { createNotFoundFailure } from '../failures';
 import type { Gig, Id, Pitch, PitchFields } from '../records';
 import {
   createFailure,
+  createNotFoundFailure,
   createSuccess,
   type Rule,
   type RuleFailure,
