@@ -1,9 +1,11 @@
 import { compareAmounts, multiplyAmount } from './amounts';
 import { findById } from './collections';
+import type { RelativeDateFormat } from './dateFormat';
 import { formatMoney } from './moneyFormat';
+import { sortPitches } from './pitches/pitchOrder';
 import { isOpenForPitches, isReplyOverdue } from './pitches/replyStatus';
 import { findAgreementInProgress, getGigPitches } from './queries';
-import type { Agreement, CoachDismissal, CurrencyCode, Gig, Id, Timestamp } from './records';
+import type { Agreement, CoachDismissal, CurrencyCode, Gig, Id } from './records';
 import { createNotFoundFailure, createSuccess, type Rule } from './rule';
 import { countCharacters } from './validation';
 import type { Workspace } from './workspace';
@@ -29,12 +31,7 @@ export interface CoachPrompt {
   target: CoachTarget;
 }
 
-interface CoachOptions {
-  now: Timestamp;
-  locale: string;
-}
-
-interface CoachInput extends CoachOptions {
+interface CoachInput extends RelativeDateFormat {
   workspace: Workspace;
   gig: Gig;
 }
@@ -84,9 +81,8 @@ function getBudgetPrompt({ gig }: CoachInput): CoachPrompt | undefined {
 
 /** Targets the oldest overdue incoming pitch or, if there is none, the user's own oldest one. */
 function getPendingPitchPrompt({ workspace, gig, now }: CoachInput): CoachPrompt | undefined {
-  const overduePitches = getGigPitches(workspace, gig.id)
-    .filter((pitch) => isReplyOverdue(pitch, now))
-    .sort((first, second) => Date.parse(first.receivedAt) - Date.parse(second.receivedAt));
+  const pitches = sortPitches(getGigPitches(workspace, gig.id), 'oldest');
+  const overduePitches = pitches.filter((pitch) => isReplyOverdue(pitch, now));
   const pitch =
     overduePitches.find(({ direction }) => direction === 'incoming') ?? overduePitches[0];
   if (!pitch) return undefined;
@@ -145,7 +141,7 @@ function isDismissed(workspace: Workspace, { gigId, ruleId }: CoachDismissal): b
 export function getCoachPrompts(
   workspace: Workspace,
   gigId: Id,
-  options: CoachOptions,
+  options: RelativeDateFormat,
 ): readonly CoachPrompt[] {
   const gig = findById(workspace.gigs, gigId);
   if (!gig || gig.status === 'completed' || gig.status === 'archived') return [];

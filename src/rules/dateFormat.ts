@@ -3,7 +3,7 @@ import { countDaysBetween, getLocalDate } from './dates';
 import { createLocalizedMoment } from './localizedMoment';
 import type { CalendarDate, Timestamp } from './records';
 
-interface RelativeDateFormat {
+export interface RelativeDateFormat {
   /** BCP 47 tag. */
   locale: string;
   now: Timestamp;

@@ -1,8 +1,7 @@
-import { formatShortDate } from '../dateFormat';
+import { formatShortDate, type RelativeDateFormat } from '../dateFormat';
 import { countDaysBetween, getLocalDate } from '../dates';
 import { formatCount } from '../plural';
 import type { CalendarDate } from '../records';
-import type { RuleContext } from '../rule';
 
 export interface DueStatus {
   urgency: 'overdue' | 'soon' | 'later';
@@ -10,10 +9,7 @@ export interface DueStatus {
 }
 
 /** `dueDate` is overdue once that day has ended in the time zone of the device. */
-export function getDueStatus(
-  dueDate: CalendarDate,
-  format: Pick<RuleContext, 'now' | 'locale'>,
-): DueStatus {
+export function getDueStatus(dueDate: CalendarDate, format: RelativeDateFormat): DueStatus {
   const dayCount = countDaysBetween(getLocalDate(format.now), dueDate);
   if (dayCount < 0)
     return { urgency: 'overdue', label: `${formatCount(-dayCount, 'day')} overdue` };

@@ -1,5 +1,5 @@
 import { compareAmounts } from '../amounts';
-import { formatAge } from '../dateFormat';
+import { formatAge, type RelativeDateFormat } from '../dateFormat';
 import type { MoneyFormat } from '../money';
 import { formatMoney } from '../moneyFormat';
 import { isOpenForPitches, needsMyReply } from '../pitches/replyStatus';
@@ -13,9 +13,7 @@ export interface PitchSummaryLine {
   warning?: string;
 }
 
-interface SummaryFormat extends MoneyFormat {
-  now: Timestamp;
-}
+type SummaryFormat = MoneyFormat & RelativeDateFormat;
 
 function formatAcceptedPitch({ direction, applicantName }: Pitch): string {
   return direction === 'mine' ? 'Your pitch was accepted' : `You accepted ${applicantName}`;
@@ -55,7 +53,7 @@ function formatReplyWarning(pitches: readonly Pitch[], now: Timestamp): string |
 export function summarizeGigPitches(
   gig: Gig,
   pitches: readonly Pitch[],
-  { locale, now }: Omit<SummaryFormat, 'currency'>,
+  { locale, now }: RelativeDateFormat,
 ): PitchSummaryLine[] {
   const acceptedPitch = pitches.find(({ status }) => status === 'accepted');
   if (acceptedPitch) return [{ kind: 'accepted', text: formatAcceptedPitch(acceptedPitch) }];

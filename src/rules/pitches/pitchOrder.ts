@@ -1,4 +1,5 @@
 import { compareAmounts } from '../amounts';
+import { compareStrings } from '../collections';
 import type { Pitch, PitchStatus } from '../records';
 
 export const PITCH_SORT_ORDERS = ['shortlist', 'price', 'days', 'oldest', 'newest'] as const;
@@ -16,7 +17,7 @@ export const PITCH_SORT_ORDER_LABELS: Record<PitchSortOrder, string> = {
 const STATUS_RANKS: Record<PitchStatus, number> = { accepted: 0, pending: 1, declined: 2 };
 
 function compareArrival(first: Pitch, second: Pitch): number {
-  return Date.parse(first.receivedAt) - Date.parse(second.receivedAt);
+  return compareStrings(first.receivedAt, second.receivedAt);
 }
 
 const COMPARATORS: Record<PitchSortOrder, (first: Pitch, second: Pitch) => number> = {

@@ -1,8 +1,8 @@
-import { formatAge } from '../dateFormat';
+import { formatAge, type RelativeDateFormat } from '../dateFormat';
 import { countDaysBetween, getLocalDate } from '../dates';
 import { PITCH_STATUS_LABELS } from '../labels';
 import { formatCount } from '../plural';
-import type { Gig, Pitch, Timestamp } from '../records';
+import type { Gig, Pitch } from '../records';
 import { isOpenForPitches, isReplyOverdue } from './replyStatus';
 
 export interface PitchState {
@@ -24,11 +24,7 @@ export function canFollowUpPitch(pitch: Pitch, gig: Gig): boolean {
 }
 
 /** Returns the status of a decided pitch, or the wait of a pending one, worded by direction. */
-export function getPitchState(
-  pitch: Pitch,
-  gig: Gig,
-  format: { locale: string; now: Timestamp },
-): PitchState {
+export function getPitchState(pitch: Pitch, gig: Gig, format: RelativeDateFormat): PitchState {
   const { status, direction, receivedAt } = pitch;
   if (status !== 'pending') return { type: status, label: PITCH_STATUS_LABELS[status] };
 

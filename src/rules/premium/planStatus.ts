@@ -1,7 +1,7 @@
-import { formatDate } from '../dateFormat';
+import { formatDate, type RelativeDateFormat } from '../dateFormat';
 import { getLocalDate } from '../dates';
 import { isPremium } from '../plan';
-import type { Entitlement, Timestamp } from '../records';
+import type { Entitlement } from '../records';
 
 export interface PlanStatus {
   state: 'free' | 'lapsed' | 'premium';
@@ -9,14 +9,9 @@ export interface PlanStatus {
   description: string;
 }
 
-interface StatusFormat {
-  locale: string;
-  now: Timestamp;
-}
-
 function describePremium(
   { expiresAt, willRenew }: Entitlement,
-  { locale, now }: StatusFormat,
+  { locale, now }: RelativeDateFormat,
 ): string {
   if (expiresAt === null) return 'Unlimited active gigs.';
   const date = formatDate(getLocalDate(expiresAt), locale);
@@ -24,13 +19,16 @@ function describePremium(
   return `Unlimited active gigs until ${date}. ${willRenew ? 'Renews automatically.' : 'Won’t renew.'}`;
 }
 
-function describeLapse({ expiresAt }: Entitlement, { locale, now }: StatusFormat): string {
+function describeLapse({ expiresAt }: Entitlement, { locale, now }: RelativeDateFormat): string {
   // A refunded subscription is inactive before its `expiresAt`.
   if (expiresAt === null || now < expiresAt) return 'Your Premium has ended.';
   return `Your Premium ended on ${formatDate(getLocalDate(expiresAt), locale)}.`;
 }
 
-export function getPlanStatus(entitlement: Entitlement | null, format: StatusFormat): PlanStatus {
+export function getPlanStatus(
+  entitlement: Entitlement | null,
+  format: RelativeDateFormat,
+): PlanStatus {
   if (entitlement && isPremium(entitlement, format.now)) {
     return { state: 'premium', description: describePremium(entitlement, format) };
   }

@@ -1,7 +1,7 @@
-import { formatDate } from '../dateFormat';
+import { compareStrings } from '../collections';
+import { formatDate, type RelativeDateFormat } from '../dateFormat';
 import { addDays, getLocalDate, getLocalTimestamp } from '../dates';
 import type { CalendarDate, Timestamp } from '../records';
-import type { RuleContext } from '../rule';
 import type { Workspace } from '../workspace';
 import { type DueItem, listDueItems } from './dueItems';
 import { planPremiumReminder } from './premiumReminder';
@@ -36,7 +36,7 @@ function createDueReminder(item: DueItem, locale: string): Reminder {
 /** Returns the reminders that should be scheduled at `now`, earliest first. */
 export function planReminders(
   workspace: Workspace,
-  { now, locale }: Pick<RuleContext, 'now' | 'locale'>,
+  { now, locale }: RelativeDateFormat,
 ): Reminder[] {
   const earliestDueDate = getEarliestDueDate(now);
   const dueReminders = listDueItems(workspace, (dueDate) => dueDate >= earliestDueDate)
@@ -46,6 +46,6 @@ export function planReminders(
   if (!premiumReminder) return dueReminders;
 
   return [...dueReminders, premiumReminder]
-    .sort((first, second) => Date.parse(first.triggerAt) - Date.parse(second.triggerAt))
+    .sort((first, second) => compareStrings(first.triggerAt, second.triggerAt))
     .slice(0, MAX_REMINDER_COUNT);
 }
