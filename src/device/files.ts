@@ -1,12 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform, Share } from 'react-native';
 
-import type { FileService, PickedFile } from '../services/FileService';
+import type { FileService, PickedFile, SaveFileResult } from '../services/FileService';
 import { decodeUtf8 } from './decodeUtf8';
 
-type SaveResult = Awaited<ReturnType<FileService['saveFile']>>;
-
-async function saveThroughShareSheet(fileName: string, text: string): Promise<SaveResult> {
+async function saveThroughShareSheet(fileName: string, text: string): Promise<SaveFileResult> {
   const temporaryFile = new File(Paths.cache, fileName);
   try {
     temporaryFile.write(text);
@@ -22,7 +20,7 @@ function isPickerCancellation(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED';
 }
 
-async function saveToPickedDirectory(fileName: string, text: string): Promise<SaveResult> {
+async function saveToPickedDirectory(fileName: string, text: string): Promise<SaveFileResult> {
   try {
     const directory = await Directory.pickDirectoryAsync();
     directory.createFile(fileName, 'application/json').write(text);

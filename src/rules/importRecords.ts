@@ -1,14 +1,13 @@
-import { findIntegrityError } from './integrity';
+import { collectIds, findIntegrityError } from './integrity';
+import { getNextSortIndex } from './profile/profileRules';
 import type { Id, PaymentLink } from './records';
 import { createFailure, createSuccess, type Rule } from './rule';
-import type { Workspace } from './workspace';
+import type { RecordCollections, Workspace } from './workspace';
 
 /** The part of a workspace that an export file holds. */
 export type ExportedRecords = Omit<Workspace, 'entitlement' | 'preferences'>;
 
-type Collections = Omit<ExportedRecords, 'profile'>;
-
-export type RecordCounts = Record<keyof Collections, number>;
+export type RecordCounts = Record<keyof RecordCollections, number>;
 
 export interface ImportPlan {
   added: RecordCounts;
@@ -58,11 +57,11 @@ function selectProfile(workspace: Workspace, records: ExportedRecords): Workspac
   return workspace.gigs.length === 0 && records.profile ? records.profile : workspace.profile;
 }
 
-function selectNewRecords(workspace: Workspace, records: ExportedRecords): Collections {
+function selectNewRecords(workspace: Workspace, records: ExportedRecords): RecordCollections {
   const gigs = omitExisting(records.gigs, workspace.gigs);
-  const gigIds = new Set(gigs.map(({ id }) => id));
+  const gigIds = collectIds(gigs);
   const agreements = records.agreements.filter(({ gigId }) => gigIds.has(gigId));
-  const agreementIds = new Set(agreements.map(({ id }) => id));
+  const agreementIds = collectIds(agreements);
   return {
     paymentLinks: selectNewLinks(records.paymentLinks, workspace.paymentLinks),
     gigs,
@@ -80,7 +79,7 @@ function selectNewLinks(
   links: readonly PaymentLink[],
   existingLinks: readonly PaymentLink[],
 ): PaymentLink[] {
-  const offset = existingLinks.reduce((next, { sortIndex }) => Math.max(next, sortIndex + 1), 0);
+  const offset = getNextSortIndex(existingLinks);
   return omitExisting(links, existingLinks).map((link) => ({
     ...link,
     sortIndex: link.sortIndex + offset,
@@ -91,7 +90,7 @@ function omitExisting<Item extends { id: Id }>(
   items: readonly Item[],
   existingItems: readonly Item[],
 ): Item[] {
-  const existingIds = new Set(existingItems.map(({ id }) => id));
+  const existingIds = collectIds(existingItems);
   return items.filter(({ id }) => !existingIds.has(id));
 }
 
@@ -99,7 +98,7 @@ function appendRecords<Item>(items: readonly Item[], newItems: readonly Item[]):
   return newItems.length === 0 ? items : [...items, ...newItems];
 }
 
-function countRecords(getCount: (name: keyof Collections) => number): RecordCounts {
+function countRecords(getCount: (name: keyof RecordCollections) => number): RecordCounts {
   return {
     paymentLinks: getCount('paymentLinks'),
     gigs: getCount('gigs'),

@@ -5,15 +5,13 @@ import { isOpenForPitches } from './pitches/replyStatus';
 import { getAgreementMilestones, getGigAgreements, getGigPitches } from './queries';
 import type { Gig, Id } from './records';
 import { quoteText } from './validation';
-import type { Workspace } from './workspace';
+import type { RecordCollections } from './workspace';
 
-type Records = Omit<Workspace, 'profile' | 'entitlement' | 'preferences'>;
-
-function collectIds(items: readonly { id: Id }[]): ReadonlySet<Id> {
+export function collectIds(items: readonly { id: Id }[]): ReadonlySet<Id> {
   return new Set(items.map(({ id }) => id));
 }
 
-function findDuplicateIdError(records: Records): string | undefined {
+function findDuplicateIdError(records: RecordCollections): string | undefined {
   const collectionsByLabel = {
     gigs: records.gigs,
     pitches: records.pitches,
@@ -29,7 +27,7 @@ function findDuplicateIdError(records: Records): string | undefined {
   return undefined;
 }
 
-function findOrphanError(records: Records): string | undefined {
+function findOrphanError(records: RecordCollections): string | undefined {
   const gigIds = collectIds(records.gigs);
   const agreementIds = collectIds(records.agreements);
   const hasGig = (record: { gigId: Id }): boolean => gigIds.has(record.gigId);
@@ -46,7 +44,7 @@ function findOrphanError(records: Records): string | undefined {
 
 // Each `find…Violation` function returns the remainder of a sentence that starts with the gig title.
 
-function findPitchViolation(records: Records, gig: Gig): string | undefined {
+function findPitchViolation(records: RecordCollections, gig: Gig): string | undefined {
   const pitches = getGigPitches(records, gig.id);
   if (pitches.some(({ price }) => validateAmount(price, gig.currency))) {
     return `has a pitch whose price is not a valid ${gig.currency} amount`;
@@ -61,7 +59,7 @@ function findPitchViolation(records: Records, gig: Gig): string | undefined {
   return undefined;
 }
 
-function findAgreementViolation(records: Records, gig: Gig): string | undefined {
+function findAgreementViolation(records: RecordCollections, gig: Gig): string | undefined {
   const agreements = getGigAgreements(records, gig.id);
   const [agreement, ...otherAgreements] = agreements.filter(
     ({ status }) => status === 'in_progress',
@@ -76,7 +74,7 @@ function findAgreementViolation(records: Records, gig: Gig): string | undefined 
   return undefined;
 }
 
-function findMilestoneViolation(records: Records, gig: Gig): string | undefined {
+function findMilestoneViolation(records: RecordCollections, gig: Gig): string | undefined {
   for (const agreement of getGigAgreements(records, gig.id)) {
     const amounts = getAgreementMilestones(records, agreement.id).map(({ amount }) => amount);
     if (validateMilestoneCount(amounts.length, agreement.paymentTerms)) {
@@ -89,7 +87,7 @@ function findMilestoneViolation(records: Records, gig: Gig): string | undefined 
   return undefined;
 }
 
-function findGigError(records: Records): string | undefined {
+function findGigError(records: RecordCollections): string | undefined {
   for (const gig of records.gigs) {
     const violation =
       findAgreementViolation(records, gig) ??
@@ -104,6 +102,6 @@ function findGigError(records: Records): string | undefined {
  * Returns the first violated cross-record invariant as a user-facing sentence. Every amount in
  * `records` must already be a decimal string.
  */
-export function findIntegrityError(records: Records): string | undefined {
+export function findIntegrityError(records: RecordCollections): string | undefined {
   return findDuplicateIdError(records) ?? findOrphanError(records) ?? findGigError(records);
 }

@@ -31,6 +31,8 @@ export interface Workspace {
   preferences: Preferences;
 }
 
+export type RecordCollections = Omit<Workspace, 'profile' | 'entitlement' | 'preferences'>;
+
 export const EMPTY_WORKSPACE: Workspace = {
   profile: null,
   paymentLinks: [],

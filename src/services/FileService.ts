@@ -4,9 +4,11 @@ export interface PickedFile {
   readText(): Promise<string>;
 }
 
+export type SaveFileResult = 'saved' | 'cancelled';
+
 /** Transfers JSON files to and from locations outside the app sandbox. */
 export interface FileService {
-  saveFile(fileName: string, text: string): Promise<'saved' | 'cancelled'>;
+  saveFile(fileName: string, text: string): Promise<SaveFileResult>;
   /** Resolves to null when the picker is cancelled. */
   pickFile(): Promise<PickedFile | null>;
 }

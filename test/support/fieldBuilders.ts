@@ -4,19 +4,13 @@ import type {
   MilestoneFields,
   PitchFields,
 } from '../../src/rules/records';
+import { EMPTY_FILTERS } from '../../src/search/filters';
 import { buildAgreement, buildGig, buildMilestone, buildPitch } from './builders';
 
 export const SAVED_SEARCH_FIELDS = {
   name: 'Logo work',
   query: 'logo',
-  filters: {
-    statuses: [],
-    categories: ['design'],
-    needsMyReply: false,
-    awaitingTheirReply: false,
-    remoteOnly: false,
-    budget: null,
-  },
+  filters: { ...EMPTY_FILTERS, categories: ['design'] },
   order: 'newest',
 } as const;
 

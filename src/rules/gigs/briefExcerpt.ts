@@ -1,4 +1,4 @@
-import { countCharacters } from '../validation';
+import { countCharacters, truncateText } from '../validation';
 
 const MAX_UNFOLDED_LENGTH = 240;
 const MAX_UNFOLDED_LINE_COUNT = 5;
@@ -14,7 +14,7 @@ export function getBriefExcerpt(brief: string): string | undefined {
     return undefined;
   }
   const firstLines = lines.slice(0, EXCERPT_LINE_COUNT).join('\n');
-  const prefix = [...firstLines].slice(0, EXCERPT_LENGTH).join('');
+  const prefix = truncateText(firstLines, EXCERPT_LENGTH);
   const excerpt = prefix === firstLines ? prefix : prefix.replace(TRAILING_PARTIAL_WORD, '');
   return `${excerpt.trimEnd()}…`;
 }

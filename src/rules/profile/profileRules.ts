@@ -1,5 +1,5 @@
 import { findById } from '../collections';
-import type { Id, PaymentLinkFields, Preferences, ProfileFields } from '../records';
+import type { Id, PaymentLink, PaymentLinkFields, Preferences, ProfileFields } from '../records';
 import { createFailure, createNotFoundFailure, createSuccess, type Rule } from '../rule';
 import { patchById, patchItem, removeById } from '../updates';
 import { getFirstError } from '../validation';
@@ -22,6 +22,10 @@ export const updateProfile: Rule<ProfileFields> = (workspace, fields) => {
   return createSuccess({ ...workspace, profile: patchItem(workspace.profile, fields) });
 };
 
+export function getNextSortIndex(links: readonly PaymentLink[]): number {
+  return links.reduce((next, { sortIndex }) => Math.max(next, sortIndex + 1), 0);
+}
+
 /** Updates the link with `linkId`, or appends a new link when `linkId` is omitted. */
 export const savePaymentLink: Rule<{ linkId?: Id; fields: PaymentLinkFields }> = (
   workspace,
@@ -33,8 +37,10 @@ export const savePaymentLink: Rule<{ linkId?: Id; fields: PaymentLinkFields }> =
   if (inputError) return createFailure('invalid_input', inputError);
   const links = workspace.paymentLinks;
   if (input.linkId === undefined) {
-    const sortIndex = links.reduce((next, link) => Math.max(next, link.sortIndex + 1), 0);
-    const paymentLinks = [...links, { ...fields, id: createId(), sortIndex }];
+    const paymentLinks = [
+      ...links,
+      { ...fields, id: createId(), sortIndex: getNextSortIndex(links) },
+    ];
     return createSuccess({ ...workspace, paymentLinks });
   }
   if (!findById(links, input.linkId)) return createNotFoundFailure('payment link');
