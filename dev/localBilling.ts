@@ -30,7 +30,7 @@ function getBillingPeriod(productId: string | null): Offer['period'] {
 }
 
 /** Renews or expires `entitlement` as a store would have by `now`. */
-function refreshEntitlement(entitlement: Entitlement, now: Timestamp): Entitlement {
+function simulateRenewal(entitlement: Entitlement, now: Timestamp): Entitlement {
   const { productId, expiresAt, willRenew } = entitlement;
   if (expiresAt === null || now < expiresAt) return entitlement;
   if (!willRenew) return { ...entitlement, premiumActive: false };
@@ -53,7 +53,7 @@ export function createLocalBilling(
 ): BillingService {
   async function readPurchase(): Promise<Entitlement | null> {
     const entitlement = await readCachedEntitlement();
-    return entitlement?.productId ? refreshEntitlement(entitlement, clock.getNow()) : null;
+    return entitlement?.productId ? simulateRenewal(entitlement, clock.getNow()) : null;
   }
 
   async function isTrialEligible(): Promise<boolean> {

@@ -2,7 +2,7 @@ import { CURRENCY_TABLE } from './currencyTable';
 import { parseLocale } from './locale';
 import type { CurrencyCode } from './records';
 
-export interface Currency {
+interface Currency {
   code: CurrencyCode;
   name: string;
   minorUnits: number;

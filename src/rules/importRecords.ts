@@ -7,7 +7,7 @@ import type { RecordCollections, Workspace } from './workspace';
 /** The part of a workspace that an export file holds. */
 export type ExportedRecords = Omit<Workspace, 'entitlement' | 'preferences'>;
 
-export type RecordCounts = Record<keyof RecordCollections, number>;
+type RecordCounts = Record<keyof RecordCollections, number>;
 
 export interface ImportPlan {
   added: RecordCounts;

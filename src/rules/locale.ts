@@ -1,5 +1,5 @@
 /** Lower-case subtags of a BCP 47 tag. */
-export interface LocaleSubtags {
+interface LocaleSubtags {
   language: string;
   script: string | undefined;
   region: string | undefined;

@@ -11,7 +11,7 @@ export interface MoneyFormat {
   currency: CurrencyCode;
 }
 
-export type AmountResult = { ok: true; value: Amount } | { ok: false; reason: string };
+type AmountResult = { ok: true; value: Amount } | { ok: false; reason: string };
 
 const EXCLUSIVE_MAX_AMOUNT = '1000000000000';
 const MAX_AMOUNT_TEXT_LENGTH = 64;

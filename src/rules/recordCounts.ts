@@ -11,10 +11,10 @@ const COLLECTION_NOUNS = [
   { name: 'savedSearches', singular: 'saved search', plural: 'saved searches' },
 ] as const;
 
-type CollectionName = (typeof COLLECTION_NOUNS)[number]['name'];
+type VisibleCollectionName = (typeof COLLECTION_NOUNS)[number]['name'];
 
 /** Returns the non-zero `counts`, such as `1 gig, 2 pitches and 1 agreement`, or ''. */
-export function formatRecordCounts(counts: Partial<Record<CollectionName, number>>): string {
+export function formatRecordCounts(counts: Partial<Record<VisibleCollectionName, number>>): string {
   const phrases = COLLECTION_NOUNS.flatMap(({ name, singular, plural }) => {
     const count = counts[name];
     return count ? [formatCount(count, singular, plural)] : [];

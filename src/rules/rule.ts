@@ -9,7 +9,7 @@ export interface RuleContext {
   createId: () => Id;
 }
 
-export type RuleErrorCode =
+type RuleErrorCode =
   | 'active_gig_limit'
   | 'invalid_input'
   | 'invalid_state'

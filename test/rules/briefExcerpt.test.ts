@@ -12,6 +12,6 @@ test('a short brief with many lines keeps its first three', () => {
   expect(getBriefExcerpt('a\nb\nc\nd\ne\nf')).toBe('a\nb\nc…');
 });
 
-test('text without spaces is cut between code points', () => {
+test('text without spaces is truncated between code points', () => {
   expect(getBriefExcerpt(`a${'🎨'.repeat(300)}`)).toBe(`a${'🎨'.repeat(139)}…`);
 });

@@ -78,7 +78,7 @@ describe('restoreGig', () => {
     expect(getRuleError(restoreGig, workspace, INPUT).code).toBe('active_gig_limit');
   });
 
-  test('succeeds beside an active gig on Premium', () => {
+  test('succeeds on Premium while another gig is active', () => {
     const workspace = buildWorkspace({
       gigs: [ARCHIVED_GIG, OTHER_ACTIVE_GIG],
       entitlement: PREMIUM_ENTITLEMENT,

@@ -111,7 +111,7 @@ test.each([
   );
 });
 
-test('does not remove an agreement that has gained a message', () => {
+test('does not remove an agreement after a message was added to it', () => {
   const change = createChange(acceptPitch, ACCEPT_INPUT);
   const current = applyRule(addMessage, change.after, {
     agreementId: change.after.agreements[0].id,

@@ -16,7 +16,7 @@ function getComparisonKey(item: string): string {
   return item.normalize('NFC').toLowerCase();
 }
 
-function cleanItem(text: string): string {
+function normalizeItem(text: string): string {
   return removeFormatControls(text).trim().replace(LEADING_MARKER, '').replace(/\s+/g, ' ');
 }
 
@@ -24,11 +24,11 @@ export function hasSeparator(text: string): boolean {
   return SEPARATOR.test(text);
 }
 
-/** Moves `text` into `items`. Only blanks and repeats are dropped: limits are for validators. */
+/** Moves `text` into `items`. Only blanks and duplicates are dropped: limits are for validators. */
 export function commitListText({ items, text }: ListInput): ListInput {
   const committedItems = [...items];
   const keys = new Set(items.map(getComparisonKey));
-  for (const item of text.replace(HASHTAG_BOUNDARY, ',').split(SEPARATOR).map(cleanItem)) {
+  for (const item of text.replace(HASHTAG_BOUNDARY, ',').split(SEPARATOR).map(normalizeItem)) {
     const key = getComparisonKey(item);
     if (item === '' || keys.has(key)) continue;
     keys.add(key);
@@ -43,7 +43,7 @@ export function filterSuggestions(
   candidates: readonly string[],
 ): string[] {
   const keys = new Set(items.map(getComparisonKey));
-  const prefix = getComparisonKey(cleanItem(text));
+  const prefix = getComparisonKey(normalizeItem(text));
   return candidates.filter((candidate) => {
     const key = getComparisonKey(candidate);
     return key.startsWith(prefix) && !keys.has(key);

@@ -1,7 +1,7 @@
 import { countCharacters, truncateText } from '../validation';
 
-const MAX_UNFOLDED_LENGTH = 240;
-const MAX_UNFOLDED_LINE_COUNT = 5;
+const MAX_UNTRUNCATED_LENGTH = 240;
+const MAX_UNTRUNCATED_LINE_COUNT = 5;
 const EXCERPT_LENGTH = 140;
 const EXCERPT_LINE_COUNT = 3;
 /** Bounded, so that text without spaces, such as Chinese, keeps most of its excerpt. */
@@ -10,7 +10,10 @@ const TRAILING_PARTIAL_WORD = /\s\S{0,20}$/;
 /** Returns the start of a long `brief`, or undefined when it is short enough to show whole. */
 export function getBriefExcerpt(brief: string): string | undefined {
   const lines = brief.split('\n');
-  if (countCharacters(brief) <= MAX_UNFOLDED_LENGTH && lines.length <= MAX_UNFOLDED_LINE_COUNT) {
+  if (
+    countCharacters(brief) <= MAX_UNTRUNCATED_LENGTH &&
+    lines.length <= MAX_UNTRUNCATED_LINE_COUNT
+  ) {
     return undefined;
   }
   const firstLines = lines.slice(0, EXCERPT_LINE_COUNT).join('\n');

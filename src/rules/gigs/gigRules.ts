@@ -13,7 +13,7 @@ export function isCurrencyLocked(gig: Pick<Gig, 'status'>): boolean {
 }
 
 /** Returns a user-facing error when the currency of `gig` cannot become `currency`. */
-export function validateCurrencyChange(
+function validateCurrencyChange(
   workspace: Workspace,
   gig: Gig,
   currency: CurrencyCode,

@@ -17,13 +17,13 @@ interface DurationMention {
   context: MatchContext;
 }
 
-const UNIT_WORDS =
+const WORDS_BELOW_TWENTY =
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
     ' ',
   );
 const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 const WORD_VALUES = new Map<string, number>([
-  ...UNIT_WORDS.map((word, index) => [word, index + 1] as const),
+  ...WORDS_BELOW_TWENTY.map((word, index) => [word, index + 1] as const),
   ...TENS_WORDS.map((word, index) => [word, (index + 2) * 10] as const),
 ]);
 const HOURS_PER_UNIT: Record<string, number> = {
@@ -86,7 +86,7 @@ const EXCLUSIONS: Record<string, ContextPattern> = {
     before:
       /\b(?:confirm|reply|respond|response|let (?:you|me) know|call|talk|chat|send (?:you )?(?:a|the) (?:quote|proposal|estimate))\b\D*$/,
   },
-  aftercare: {
+  supportOrValidityPeriod: {
     before:
       /\b(?:support|warranty|guaranteed? for|maintenance|rights|licen[cs]e for|valid|good for|expires|holds?|stands|(?:revisions|fixes|changes|edits|tweaks)(?: \w+)? for)\b\D*$/,
     after:

@@ -23,7 +23,7 @@ export function canFollowUpPitch(pitch: Pitch, gig: Gig): boolean {
   return pitch.direction === 'mine' && canDecidePitch(pitch, gig);
 }
 
-/** Returns the status of a decided pitch, or the wait of a pending one, worded by direction. */
+/** Returns the status of a decided pitch, or the age of a pending one, labelled by direction. */
 export function getPitchState(pitch: Pitch, gig: Gig, format: RelativeDateFormat): PitchState {
   const { status, direction, receivedAt } = pitch;
   if (status !== 'pending') return { type: status, label: PITCH_STATUS_LABELS[status] };

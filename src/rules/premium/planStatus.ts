@@ -40,9 +40,9 @@ export function getPlanStatus(
 
 /** Explains why the active gig limit blocked an action. */
 export function describeActiveGigLimit(status: PlanStatus, activeGigCount: number): string {
-  const remedy =
+  const instruction =
     activeGigCount > 1
       ? `Your ${activeGigCount} active gigs stay as they are. To add another, subscribe, or complete or archive them first.`
       : 'To add another, subscribe, or complete or archive your active gig first.';
-  return status.state === 'lapsed' ? `${status.description} ${remedy}` : remedy;
+  return status.state === 'lapsed' ? `${status.description} ${instruction}` : instruction;
 }

@@ -24,7 +24,7 @@ describe('getPitchState', () => {
     expect(getPitchState(pitch, buildGig({ status: 'archived' }), FORMAT).type).toBe('pending');
   });
 
-  test('a declined pitch shows its status instead of its wait', () => {
+  test('a declined pitch shows its status instead of its age', () => {
     const pitch = buildPitch({ status: 'declined', receivedAt: addHours(NOW, -72) });
 
     expect(getPitchState(pitch, buildGig(), FORMAT).label).toBe('Declined');
