@@ -5,14 +5,15 @@ import { isOpenForPitches, needsMyReply } from '../../src/rules/pitches/replySta
 import { isPremium } from '../../src/rules/plan';
 import { getGigPitches } from '../../src/rules/queries';
 import { AGREEMENT_STATUSES, GIG_STATUSES } from '../../src/rules/records';
+import { serializeExport } from '../../src/storage/exportFile';
 import { NOW } from '../support/builders';
-import { listFieldErrors } from '../support/fieldErrors';
+import { readImportText } from '../support/importText';
 
 describe.each([NOW, '2032-02-29T23:59:00.000Z'])('the sample workspace at %s', (now) => {
   const workspace = createSampleWorkspace(now);
 
-  test('passes every field validator', () => {
-    expect(listFieldErrors(workspace)).toEqual([]);
+  test('passes the field validation of an import', async () => {
+    expect(await readImportText(serializeExport(workspace, now))).toMatchObject({ ok: true });
   });
 
   test('satisfies the cross-record invariants', () => {

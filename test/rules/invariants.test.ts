@@ -4,9 +4,10 @@ import { haveSameItems } from '../../src/rules/collections';
 import { addHours } from '../../src/rules/dates';
 import { findIntegrityError } from '../../src/rules/integrity';
 import { undoChange } from '../../src/rules/undo';
+import { serializeExport } from '../../src/storage/exportFile';
 import { createWorkspaceStore } from '../../src/storage/workspaceStore';
 import { NOW } from '../support/builders';
-import { listFieldErrors } from '../support/fieldErrors';
+import { readImportText } from '../support/importText';
 import { createRandomAction } from '../support/randomActions';
 import { runRule } from '../support/runRule';
 import { readStoredWorkspace } from '../support/stores';
@@ -152,8 +153,12 @@ test('no commit activates a gig past the free limit', () => {
   expectEveryCommit((commit) => !exceedsFreeLimit(commit));
 });
 
-test('every record stays valid', () => {
-  expectEveryCommit(({ after }) => listFieldErrors(after).length === 0);
+test('the export of every reachable state imports as the same records', async () => {
+  for (const { after, now, label } of commits) {
+    const { entitlement, preferences, ...records } = after;
+    const result = await readImportText(serializeExport(after, now));
+    expect({ label, result }).toEqual({ label, result: { ok: true, records } });
+  }
 });
 
 test('findIntegrityError accepts every reachable state', () => {
