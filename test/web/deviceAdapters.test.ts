@@ -1,5 +1,6 @@
 /** @jest-environment jsdom */
 import { setStringAsync } from 'expo-clipboard';
+import { TextDecoder } from 'node:util';
 
 import { files } from '../../src/device/files.web';
 import { createReminderScheduler } from '../../src/device/reminderScheduler.web';
@@ -70,8 +71,10 @@ describe('files', () => {
   });
 
   test('returns the selected file', async () => {
+    // jsdom has no TextDecoder.
+    Object.assign(globalThis, { TextDecoder });
     const selection = files.pickFile();
-    closePicker('change', [{ size: 2, text: async () => '{}' }]);
+    closePicker('change', [{ size: 2, arrayBuffer: async () => Buffer.from('{}') }]);
     const file = await selection;
 
     expect(file?.byteCount).toBe(2);
