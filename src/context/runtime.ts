@@ -1,4 +1,5 @@
 import { findById } from '../rules/collections';
+import { createFailure, type RuleFailure } from '../rules/rule';
 import type { Services } from '../services/Services';
 import { createFormDraftStore, type FormDraftStore } from '../storage/formDraftStore';
 import { createWorkspaceStore, type WorkspaceStore } from '../storage/workspaceStore';
@@ -10,8 +11,13 @@ export interface Runtime {
   store: WorkspaceStore;
   formDrafts: FormDraftStore;
   reminderSync: ReminderSync;
-  /** `store.dispatch`, followed by the cleanup that its result requires. */
+  /** `store.dispatch`, followed by the cleanup that its result requires. Never rejects. */
   dispatch: WorkspaceStore['dispatch'];
+}
+
+function convertToFailure(exception: unknown): RuleFailure {
+  console.error('store.dispatch rejected.', exception);
+  return createFailure('save_failed', 'Not saved, because something went wrong. Try again.');
 }
 
 export function createRuntime(services: Services): Runtime {
@@ -20,7 +26,7 @@ export function createRuntime(services: Services): Runtime {
   const reminderSync = createReminderSync(services, store);
 
   const dispatch: Runtime['dispatch'] = async (rule, input) => {
-    const result = await store.dispatch(rule, input);
+    const result = await store.dispatch(rule, input).catch(convertToFailure);
     if (result.ok) {
       const { gigs } = result.change.after;
       formDrafts.removeOrphans((gigId) => findById(gigs, gigId) !== undefined);
