@@ -14,7 +14,7 @@ interface ActionOptions<Value> {
   onSuccess?: (value: Value) => void;
 }
 
-export interface Actions {
+interface Actions {
   /**
    * Dispatches `rule` from a button. A failure shows a toast, or opens Premium for the active gig
    * limit. A call identical to a pending one is ignored, so a double tap acts once.
@@ -32,7 +32,7 @@ function createActions(
   showToast: ShowToast,
   openPremium: () => void,
 ): Actions {
-  const pendingInputsByRule = new Map<unknown, string>();
+  const pendingInputsByRule = new Map<unknown, Set<string>>();
 
   const runAction: Actions['runAction'] = async (
     rule,
@@ -40,10 +40,12 @@ function createActions(
     { message, canUndo, onSuccess } = {},
   ) => {
     const serializedInput = JSON.stringify([input]);
-    if (pendingInputsByRule.get(rule) === serializedInput) return;
-    pendingInputsByRule.set(rule, serializedInput);
+    const pendingInputs = pendingInputsByRule.get(rule) ?? new Set<string>();
+    if (pendingInputs.has(serializedInput)) return;
+    pendingInputs.add(serializedInput);
+    pendingInputsByRule.set(rule, pendingInputs);
     const result = await dispatch(rule, input);
-    pendingInputsByRule.delete(rule);
+    pendingInputs.delete(serializedInput);
 
     if (!result.ok) {
       if (result.error.code === 'active_gig_limit') openPremium();

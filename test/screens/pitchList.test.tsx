@@ -9,8 +9,9 @@ import {
   buildWorkspace,
   NOW,
 } from '../support/builders';
-import { pressButton, pressControl } from '../support/interactions';
+import { flushUpdates, pressButton, pressControl } from '../support/interactions';
 import { openGigDetail } from '../support/openGigDetail';
+import { delayWrites } from '../support/slowStorage';
 
 const FERN_PITCH = buildPitch({
   receivedAt: addHours(NOW, -72),
@@ -82,6 +83,18 @@ describe('row actions', () => {
 
     await pressButton('Undo');
     expect((await readWorkspace()).pitches).toEqual([FERN_PITCH, INKWELL_PITCH]);
+  });
+
+  test('a repeated Decline is ignored while two pitches are being declined', async () => {
+    const { services } = await openPitchList();
+    delayWrites(services.storage, 200);
+    await pressButton('Decline Fern Studio');
+    await pressButton('Decline Inkwell Signs');
+    await pressButton('Decline Fern Studio');
+    await flushUpdates(2000);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   });
 
   test('Reopen makes a declined pitch pending', async () => {
