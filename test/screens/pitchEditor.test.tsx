@@ -83,6 +83,17 @@ describe('pasting', () => {
     expect(getFieldText('Proposed price')).toBe('500');
   });
 
+  test('keeps a field that is typed while the clipboard permission is pending', async () => {
+    const { services } = await openEditor();
+    services.clipboard.readText = () =>
+      new Promise((resolve) => setTimeout(resolve, 1000, FERN_PITCH));
+    await pressButton('Paste a pitch');
+    await fillField('Proposed price', '500');
+    await flushUpdates(1000);
+
+    expect(['Proposed price', 'Message'].map(getFieldText)).toEqual(['500', FERN_PITCH]);
+  });
+
   test('twice keeps a typed message', async () => {
     const { pasteText } = await openEditor();
     await fillField('Message', 'Forwarded');

@@ -1,5 +1,6 @@
-import { useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useLatestCallback } from '../useLatestCallback';
 
 interface Props extends ViewProps {
   ref?: Ref<View>;
@@ -10,13 +11,10 @@ interface Props extends ViewProps {
  * can call an outdated one, and FlashList throws if the index of that one no longer exists.
  */
 export default function ListCell({ ref, style, onLayout, children }: Props): ReactNode {
-  const onLayoutRef = useRef(onLayout);
-  useLayoutEffect(() => {
-    onLayoutRef.current = onLayout;
-  }, [onLayout]);
+  const handleLayout = useLatestCallback(onLayout);
 
   return (
-    <View ref={ref} style={style} onLayout={(event) => onLayoutRef.current?.(event)}>
+    <View ref={ref} style={style} onLayout={handleLayout}>
       {children}
     </View>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useShowToast } from '../../components/feedback/ToastContext';
 import type { FormFields } from '../../components/forms/formTypes';
+import { useLatestCallback } from '../../components/useLatestCallback';
 import { useServices } from '../../context/WorkspaceContext';
 import type { PitchFormValues } from '../../rules/forms/pitchForm';
 import {
@@ -37,13 +38,17 @@ export function usePitchPaste(
     setPaste(nextPaste);
   }
 
-  async function pasteFromClipboard(): Promise<void> {
-    // A denied permission rejects in browsers and resolves to '' on iOS.
-    const text = await clipboard.readText().catch(() => '');
+  // The user can type while the clipboard permission prompt is open.
+  const pasteText = useLatestCallback((text: string) => {
     const message = mergeClipboardText(text, values, paste);
     const error = text.trim() === '' ? EMPTY_CLIPBOARD_MESSAGE : validateInputLength(message);
     if (error) showToast({ message: error, isError: true });
     else fillFromMessage(message);
+  });
+
+  async function pasteFromClipboard(): Promise<void> {
+    // A denied permission rejects in browsers and resolves to '' on iOS.
+    pasteText(await clipboard.readText().catch(() => ''));
   }
 
   function changeMessage(message: string): void {
