@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { openAgreementDetail } from '../support/agreementScreens';
 import { buildAgreedWorkspace, buildAgreement, buildMilestone } from '../support/builders';
 import { fillField, flushUpdates, pressButton, selectDate } from '../support/interactions';
+import { delayWrites } from '../support/slowStorage';
 
 const ROW_HEIGHT = 60;
 
@@ -144,6 +145,17 @@ describe('the list', () => {
     await dragFirstRow(2 * ROW_HEIGHT, State.CANCELLED);
 
     expect(listMilestoneTitles()).toEqual(['Sketches', 'Revisions', 'Delivery']);
+  });
+
+  test('a second drag keeps its order when the save of the first one finishes', async () => {
+    const { services } = await openDetail();
+    delayWrites(services.storage);
+    await dragFirstRow(2 * ROW_HEIGHT);
+    await dragFirstRow(2 * ROW_HEIGHT);
+    // A save is two writes: the document and the index.
+    await flushUpdates(2500);
+
+    expect(listMilestoneTitles()).toEqual(['Delivery', 'Sketches', 'Revisions']);
   });
 
   test('a drag reverts when the save fails', async () => {

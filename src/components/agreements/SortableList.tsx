@@ -25,7 +25,7 @@ export default function SortableList<Item extends { id: Id }>({
     setPendingItems(reorderedItems);
     setDropCount((count) => count + 1);
     await onMove(item, toIndex);
-    setPendingItems(undefined);
+    setPendingItems((latestItems) => (latestItems === reorderedItems ? undefined : latestItems));
   }
 
   // Remounting clears the translations in the same commit that reorders the rows. Resetting them
