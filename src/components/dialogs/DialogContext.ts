@@ -15,7 +15,7 @@ export interface OpenDialog {
 }
 
 export interface Dialogs {
-  /** Resolves to whether the user confirmed. */
+  /** Resolves to whether the user confirmed, or to false when a later request replaces it. */
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
   /** Hides everything below `dialog` from screen readers until the returned function is called. */
   registerDialog: (dialog: OpenDialog) => () => void;

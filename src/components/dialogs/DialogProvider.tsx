@@ -11,6 +11,7 @@ export default function DialogProvider({ children }: { children: ReactNode }): R
 
   const [dialogs] = useState<Dialogs>(() => {
     let dialogStack: readonly OpenDialog[] = [];
+    let resolveConfirmation: ((isConfirmed: boolean) => void) | undefined;
 
     function setDialogStack(stack: readonly OpenDialog[]): void {
       dialogStack = stack;
@@ -21,6 +22,8 @@ export default function DialogProvider({ children }: { children: ReactNode }): R
     return {
       requestConfirmation: (confirmation) =>
         new Promise((resolve) => {
+          resolveConfirmation?.(false);
+          resolveConfirmation = resolve;
           setRequest({
             ...confirmation,
             onAnswer: (isConfirmed) => {
