@@ -28,7 +28,6 @@ interface SubmitOptions<Output, Value> {
 
 export interface Form<Values, Output> extends FormFields<Values>, FormStatus {
   result: FormResult<Values, Output>;
-  isSubmitting: boolean;
   focusField: (name: keyof Values) => void;
   /**
    * Focuses the first invalid field, or saves. Calls during a save are ignored, and so are calls

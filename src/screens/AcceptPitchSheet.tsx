@@ -68,8 +68,7 @@ function AcceptPitchForm({ pitch, gig, onClose }: FormProps): ReactNode {
       summary={formatAcceptanceSummary(pitch, gig, gigPitches)}
       form={form}
       deadlineSuggestion={getDeadlineSuggestion(pitch.days, now, format.locale)}
-      submitLabel="Confirm"
-      onSubmit={confirmTerms}
+      primaryAction={{ label: 'Confirm', onPress: confirmTerms }}
       onClose={onClose}
     />
   );

@@ -64,8 +64,7 @@ function EditTermsForm({ agreement, focusesPaymentTerms, onClose }: FormProps): 
       title="Edit terms"
       summary={`Agree any change with ${agreement.counterparty} first.`}
       form={form}
-      submitLabel="Save"
-      onSubmit={saveTerms}
+      primaryAction={{ label: 'Save', onPress: saveTerms }}
       onOpened={focusesPaymentTerms ? () => form.focusField('paymentTerms') : undefined}
       onClose={onClose}
     />

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import FormScaffold from '../components/forms/FormScaffold';
 import GigFormFields from '../components/gigs/GigFormFields';
-import ButtonRow from '../components/layout/ButtonRow';
 import { useLocale } from '../components/LocaleContext';
-import ActionButton from '../components/ui/ActionButton';
 import { useProfile } from '../context/useProfile';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { useSaveGig } from '../hooks/gigs/useSaveGig';
@@ -17,7 +15,6 @@ import { createDefaultGigFields, createGigFormValues, parseGigForm } from '../ru
 import { isCurrencyLocked } from '../rules/gigs/gigRules';
 import { publishGig } from '../rules/gigs/gigStatusRules';
 import { getMostUsedTags } from '../search/tags';
-import { layout } from '../theme/layout';
 
 export default function GigEditorScreen({
   navigation,
@@ -58,24 +55,14 @@ export default function GigEditorScreen({
       title={gig ? 'Edit gig' : 'New gig'}
       onBack={closeScreen}
       form={form}
-      footer={
-        <ButtonRow>
-          <ActionButton
-            variant={isDraft ? 'tonal' : 'primary'}
-            label={isDraft ? 'Save as Draft' : 'Save'}
-            isBusy={form.isSubmitting}
-            onPress={() => submitGig({ shouldPublish: false })}
-            style={layout.grow}
-          />
-          {isDraft && (
-            <ActionButton
-              label="Publish"
-              isBusy={form.isSubmitting}
-              onPress={() => submitGig({ shouldPublish: true })}
-              style={layout.grow}
-            />
-          )}
-        </ButtonRow>
+      primaryAction={{
+        label: isDraft ? 'Publish' : 'Save',
+        onPress: () => submitGig({ shouldPublish: isDraft }),
+      }}
+      secondaryAction={
+        isDraft
+          ? { label: 'Save as Draft', onPress: () => submitGig({ shouldPublish: false }) }
+          : undefined
       }
     >
       <GigFormFields

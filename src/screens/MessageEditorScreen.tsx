@@ -3,7 +3,6 @@ import SegmentedField from '../components/fields/SegmentedField';
 import TextField from '../components/fields/TextField';
 import FormScaffold from '../components/forms/FormScaffold';
 import MissingRecordView from '../components/layout/MissingRecordView';
-import ActionButton from '../components/ui/ActionButton';
 import { createOptions } from '../components/ui/options';
 import { useDispatch, useWorkspace } from '../context/WorkspaceContext';
 import { useForm } from '../hooks/useForm';
@@ -43,7 +42,7 @@ export default function MessageEditorScreen({
       title="Add message"
       onBack={closeScreen}
       form={form}
-      footer={<ActionButton label="Save" isBusy={form.isSubmitting} onPress={submitMessage} />}
+      primaryAction={{ label: 'Save', onPress: submitMessage }}
     >
       <SegmentedField
         label="Direction"

@@ -4,7 +4,6 @@ import DateField from '../components/fields/DateField';
 import TextField from '../components/fields/TextField';
 import FormScaffold from '../components/forms/FormScaffold';
 import MissingRecordView from '../components/layout/MissingRecordView';
-import ActionButton from '../components/ui/ActionButton';
 import { useNow } from '../context/useNow';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { useMilestoneEditor } from '../hooks/agreements/useMilestoneEditor';
@@ -49,13 +48,10 @@ function MilestoneForm({ agreement, milestone, onClose }: FormProps): ReactNode 
       title={milestone ? 'Edit milestone' : 'Add milestone'}
       onBack={onClose}
       form={form}
-      footer={
-        <ActionButton
-          label="Save"
-          isBusy={form.isSubmitting}
-          onPress={() => form.submit({ save: saveMilestone, onSaved: () => onClose() })}
-        />
-      }
+      primaryAction={{
+        label: 'Save',
+        onPress: () => form.submit({ save: saveMilestone, onSaved: onClose }),
+      }}
     >
       <TextField label="Title" {...form.bindField('title', 'amount')} />
       <AmountField

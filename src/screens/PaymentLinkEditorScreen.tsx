@@ -3,7 +3,6 @@ import { useShowToast } from '../components/feedback/ToastContext';
 import FormScaffold from '../components/forms/FormScaffold';
 import MissingRecordView from '../components/layout/MissingRecordView';
 import PaymentLinkFormFields from '../components/profile/PaymentLinkFormFields';
-import ActionButton from '../components/ui/ActionButton';
 import { useDispatch, useWorkspace } from '../context/WorkspaceContext';
 import { getLinkDraftKey } from '../hooks/profile/usePaymentLinks';
 import { useCloseScreen } from '../hooks/useCloseScreen';
@@ -50,7 +49,7 @@ export default function PaymentLinkEditorScreen({
       title={isNewLink ? 'New payment link' : 'Edit payment link'}
       onBack={closeScreen}
       form={form}
-      footer={<ActionButton label="Save" isBusy={form.isSubmitting} onPress={submitLink} />}
+      primaryAction={{ label: 'Save', onPress: submitLink }}
     >
       <PaymentLinkFormFields form={form} />
     </FormScaffold>

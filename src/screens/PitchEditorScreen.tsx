@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useShowToast } from '../components/feedback/ToastContext';
 import FormScaffold from '../components/forms/FormScaffold';
-import ButtonRow from '../components/layout/ButtonRow';
 import MissingRecordView from '../components/layout/MissingRecordView';
 import { useLocale } from '../components/LocaleContext';
 import PitchFormFields from '../components/pitchEditor/PitchFormFields';
-import ActionButton from '../components/ui/ActionButton';
 import Typography from '../components/ui/Typography';
 import { useNow } from '../context/useNow';
 import { useProfile } from '../context/useProfile';
@@ -20,7 +18,6 @@ import { getLocalDate } from '../rules/dates';
 import { createPitchFormValues, parsePitchForm } from '../rules/forms/pitchForm';
 import { formatBudget } from '../rules/moneyFormat';
 import { addPitch, updatePitch } from '../rules/pitches/pitchRules';
-import { layout } from '../theme/layout';
 
 export default function PitchEditorScreen({
   route,
@@ -68,23 +65,11 @@ export default function PitchEditorScreen({
       title={pitchId ? 'Edit pitch' : 'Add pitch'}
       onBack={closeScreen}
       form={form}
-      footer={
-        <ButtonRow>
-          {!pitchId && (
-            <ActionButton
-              variant="tonal"
-              label="Save and add another"
-              onPress={() => submitPitch(startNextPitch)}
-              style={layout.grow}
-            />
-          )}
-          <ActionButton
-            label="Save"
-            isBusy={form.isSubmitting}
-            onPress={() => submitPitch(closeScreen)}
-            style={layout.grow}
-          />
-        </ButtonRow>
+      primaryAction={{ label: 'Save', onPress: () => submitPitch(closeScreen) }}
+      secondaryAction={
+        pitchId
+          ? undefined
+          : { label: 'Save and add another', onPress: () => submitPitch(startNextPitch) }
       }
     >
       <Typography color="muted">

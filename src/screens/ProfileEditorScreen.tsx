@@ -3,7 +3,6 @@ import ChipListField from '../components/fields/ChipListField';
 import CurrencyField from '../components/fields/CurrencyField';
 import TextField from '../components/fields/TextField';
 import FormScaffold from '../components/forms/FormScaffold';
-import ActionButton from '../components/ui/ActionButton';
 import { useProfile } from '../context/useProfile';
 import { useDispatch } from '../context/WorkspaceContext';
 import { useCloseScreen } from '../hooks/useCloseScreen';
@@ -31,7 +30,7 @@ export default function ProfileEditorScreen(): ReactNode {
       title="Edit profile"
       onBack={closeScreen}
       form={form}
-      footer={<ActionButton label="Save" isBusy={form.isSubmitting} onPress={submitProfile} />}
+      primaryAction={{ label: 'Save', onPress: submitProfile }}
     >
       <TextField
         label="Display name"

@@ -4,7 +4,6 @@ import CurrencyField from '../components/fields/CurrencyField';
 import TextField from '../components/fields/TextField';
 import FormScaffold from '../components/forms/FormScaffold';
 import { useLocale } from '../components/LocaleContext';
-import ActionButton from '../components/ui/ActionButton';
 import Typography from '../components/ui/Typography';
 import { useDispatch } from '../context/WorkspaceContext';
 import { useForm } from '../hooks/useForm';
@@ -36,7 +35,7 @@ export default function ProfileSetupScreen({
       title="Your profile"
       onBack={navigation.goBack}
       form={form}
-      footer={<ActionButton label="Continue" isBusy={form.isSubmitting} onPress={submitProfile} />}
+      primaryAction={{ label: 'Continue', onPress: submitProfile }}
     >
       <Typography color="muted">
         Your name goes on your own pitches, and new gigs start in your currency. You can change both

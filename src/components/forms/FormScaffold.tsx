@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import ErrorText from '../feedback/ErrorText';
 import ScreenHeader from '../layout/ScreenHeader';
 import ScreenScaffold from '../layout/ScreenScaffold';
 import FocusedInputScroller from './FocusedInputScroller';
 import FormBody from './FormBody';
-import type { FormStatus } from './formTypes';
+import FormFooter from './FormFooter';
+import type { FormStatus, SubmitAction } from './formTypes';
 
 interface Props {
   title: string;
   onBack: () => void;
   form: FormStatus;
-  headerActions?: ReactNode;
-  /** The submit buttons. */
-  footer: ReactNode;
+  primaryAction: SubmitAction;
+  secondaryAction?: SubmitAction;
   children: ReactNode;
 }
 
@@ -21,19 +20,16 @@ export default function FormScaffold({
   title,
   onBack,
   form,
-  headerActions,
-  footer,
+  primaryAction,
+  secondaryAction,
   children,
 }: Props): ReactNode {
   return (
     <ScreenScaffold
       background="surface"
-      header={<ScreenHeader title={title} onBack={onBack} actions={headerActions} />}
+      header={<ScreenHeader title={title} onBack={onBack} />}
       footer={
-        <>
-          {form.submitError !== undefined && <ErrorText message={form.submitError} />}
-          {footer}
-        </>
+        <FormFooter form={form} primaryAction={primaryAction} secondaryAction={secondaryAction} />
       }
     >
       <FormBody form={form}>

@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../theme/layout';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import ModalFrame from '../dialogs/ModalFrame';
-import ErrorText from '../feedback/ErrorText';
 import FooterBar from '../layout/FooterBar';
 import FocusedInputScroller from './FocusedInputScroller';
 import FormBody from './FormBody';
@@ -24,7 +23,7 @@ const EXIT_ANIMATION = FadeOut.duration(150);
 interface Props {
   title: string;
   form: FormStatus;
-  /** The submit button. It stays above the keyboard. */
+  /** Stays above the keyboard. */
   footer: ReactNode;
   /** Called when the opening animation ends. The content cannot scroll before that. */
   onOpened?: () => void;
@@ -86,10 +85,7 @@ export default function FormSheet({
             <FocusedInputScroller />
             {children}
           </FormBody>
-          <FooterBar>
-            {form.submitError !== undefined && <ErrorText message={form.submitError} />}
-            {footer}
-          </FooterBar>
+          <FooterBar>{footer}</FooterBar>
         </ModalFrame>
       </BottomSheet>
     </Animated.View>

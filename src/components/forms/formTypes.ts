@@ -18,11 +18,17 @@ export interface FieldBinding<Value> {
 
 /** The part of a form's state that is displayed around its fields. */
 export interface FormStatus {
+  isSubmitting: boolean;
   /** Why the last save failed. */
   submitError: string | undefined;
   isDraftRestored: boolean;
   /** Returns to the initial values and deletes the form draft. */
   reset: () => void;
+}
+
+export interface SubmitAction {
+  label: string;
+  onPress: () => void;
 }
 
 /** The part of a form that a group of fields needs. */

@@ -8,9 +8,9 @@ import AmountField from '../fields/AmountField';
 import DateField from '../fields/DateField';
 import FieldRow from '../fields/FieldRow';
 import TextField from '../fields/TextField';
+import FormFooter from '../forms/FormFooter';
 import FormSheet from '../forms/FormSheet';
-import type { FormFields, FormStatus } from '../forms/formTypes';
-import ActionButton from '../ui/ActionButton';
+import type { FormFields, FormStatus, SubmitAction } from '../forms/formTypes';
 import ChipButton from '../ui/ChipButton';
 import Typography from '../ui/Typography';
 import PaymentConditionFields from './PaymentConditionFields';
@@ -22,7 +22,6 @@ export interface TermsForm extends FormFields<TermsFormValues>, FormStatus {
   paymentMethodSuggestions: readonly string[];
   /** Names the terms that block saving. Undefined when every term is valid. */
   errorSummary: string | undefined;
-  isSubmitting: boolean;
 }
 
 interface Props {
@@ -30,8 +29,7 @@ interface Props {
   summary: string;
   form: TermsForm;
   deadlineSuggestion?: DeadlineSuggestion;
-  submitLabel: string;
-  onSubmit: () => void;
+  primaryAction: SubmitAction;
   onOpened?: () => void;
   onClose: () => void;
 }
@@ -40,8 +38,7 @@ export default function TermsSheet({
   summary,
   form,
   deadlineSuggestion,
-  submitLabel,
-  onSubmit,
+  primaryAction,
   ...sheetProps
 }: Props): ReactNode {
   const { values, context, errorSummary, bindField } = form;
@@ -54,11 +51,10 @@ export default function TermsSheet({
           </Typography>
         </View>
       )}
-      <ActionButton
-        label={submitLabel}
+      <FormFooter
+        form={form}
+        primaryAction={primaryAction}
         isDisabled={errorSummary !== undefined}
-        isBusy={form.isSubmitting}
-        onPress={onSubmit}
       />
     </>
   );
