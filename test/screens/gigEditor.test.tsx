@@ -200,6 +200,16 @@ describe('form draft', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
   });
 
+  test('offers no Discard while it is being saved', async () => {
+    const { services } = await openNewGig();
+    await pressButton('Back');
+    await pressButton('New gig');
+    delayWrites(services.storage);
+    await pressButton('Save as Draft');
+
+    expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  });
+
   test('is deleted by a save', async () => {
     const { restartApp } = await openNewGig();
     await pressButton('Save as Draft');

@@ -53,7 +53,7 @@ export default function FormBody({
             tone="info"
             icon="history"
             message="Your unsaved changes are back."
-            action={{ label: 'Discard', onPress: form.reset }}
+            action={form.isSubmitting ? undefined : { label: 'Discard', onPress: form.reset }}
           />
         )}
         <FormBodyContext value={api}>{children}</FormBodyContext>
