@@ -4,6 +4,7 @@ import { layout } from '../../theme/layout';
 import ErrorText from '../feedback/ErrorText';
 import { FormBodyContext } from '../forms/FormBodyContext';
 import type { FieldHandle } from '../forms/formTypes';
+import IconCaption from '../ui/IconCaption';
 import Typography from '../ui/Typography';
 
 /** At most one note is shown, in the order `error`, `warning`, `hint`. */
@@ -38,16 +39,23 @@ export default function FieldFrame({
     },
   }));
 
-  const note = warning ?? hint;
+  function renderNote(): ReactNode {
+    if (error !== undefined) return <ErrorText message={error} />;
+    if (warning !== undefined) {
+      return <IconCaption icon="information-outline" color="warning" text={warning} />;
+    }
+    if (hint === undefined) return null;
+    return (
+      <Typography variant="caption" color="muted">
+        {hint}
+      </Typography>
+    );
+  }
+
   return (
     <View ref={viewRef} collapsable={false} style={layout.tightStack}>
       {children}
-      {error !== undefined && <ErrorText message={error} />}
-      {error === undefined && note !== undefined && (
-        <Typography variant="caption" color={warning ? 'warning' : 'muted'}>
-          {note}
-        </Typography>
-      )}
+      {renderNote()}
     </View>
   );
 }

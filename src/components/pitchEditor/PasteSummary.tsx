@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { formatFilledFields, type PitchPaste } from '../../rules/forms/pitchPaste';
 import { layout } from '../../theme/layout';
 import { useAnnouncement } from '../feedback/useAnnouncement';
-import GlyphIcon from '../ui/GlyphIcon';
-import Typography from '../ui/Typography';
+import IconCaption from '../ui/IconCaption';
 
 export default function PasteSummary({ paste }: { paste: PitchPaste }): ReactNode {
   const filledFields = formatFilledFields(paste);
@@ -17,19 +16,9 @@ export default function PasteSummary({ paste }: { paste: PitchPaste }): ReactNod
 
   return (
     <View role="status" style={layout.tightStack}>
-      <View style={layout.row}>
-        <GlyphIcon name="check-circle-outline" size={16} color={color} />
-        <Typography variant="caption" color={color} style={layout.fill}>
-          {summary}
-        </Typography>
-      </View>
+      <IconCaption icon="check-circle-outline" color={color} text={summary} />
       {notes.map((note) => (
-        <View key={note} style={layout.row}>
-          <GlyphIcon name="information-outline" size={16} color="warning" />
-          <Typography variant="caption" color="warning" style={layout.fill}>
-            {note}
-          </Typography>
-        </View>
+        <IconCaption key={note} icon="information-outline" color="warning" text={note} />
       ))}
     </View>
   );

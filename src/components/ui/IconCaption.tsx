@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../theme/layout';
+import { spacing, type ColorName } from '../../theme/tokens';
+import GlyphIcon, { type IconName } from './GlyphIcon';
+import Typography from './Typography';
+
+interface Props {
+  icon: IconName;
+  text: string;
+  color: ColorName;
+  role?: 'alert';
+}
+
+export default function IconCaption({ icon, text, color, role }: Props): ReactNode {
+  return (
+    <View style={styles.row}>
+      <GlyphIcon name={icon} size={16} color={color} />
+      <Typography role={role} variant="caption" color={color} style={layout.shrink}>
+        {text}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+});
