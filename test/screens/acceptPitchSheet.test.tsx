@@ -32,6 +32,21 @@ describe('the form', () => {
     ).toBeOnTheScreen();
   });
 
+  test('opens with the deadline as its only error, and a note on each other missing term', async () => {
+    await openAcceptSheet();
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose a deadline.');
+    expect(screen.getByText('Choose when the payment is made.')).toBeOnTheScreen();
+    expect(screen.getByText('Say how the payment will be made.')).toBeOnTheScreen();
+  });
+
+  test('marks a prefilled term as invalid once it is cleared', async () => {
+    await openAcceptSheet();
+    await fillField('Scope', '');
+
+    expect(screen.getByLabelText('Scope')).toHaveProp('aria-invalid', true);
+  });
+
   test('shows the two sums of an upfront percentage', async () => {
     await openAcceptSheet();
     await pressControl('radio', 'Upfront %');

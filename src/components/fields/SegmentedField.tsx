@@ -20,9 +20,10 @@ export default function SegmentedField<Value extends string>({
   value,
   onChange,
   error,
+  warning,
 }: Props<Value>): ReactNode {
   return (
-    <FieldFrame ref={ref} error={error}>
+    <FieldFrame ref={ref} error={error} warning={warning}>
       <View
         role="radiogroup"
         aria-label={label}

@@ -13,6 +13,7 @@ export interface FieldBinding<Value> {
   /** Called by the Next key of the keyboard. */
   onNext?: () => void;
   error?: string;
+  warning?: string;
   ref?: Ref<FieldHandle>;
 }
 

@@ -34,8 +34,18 @@ export function useTermsForm({
   });
   const { result, values } = form;
 
+  /** Except for the deadline, a term that is blank from the start has a warning, not an error. */
+  const bindField: typeof form.bindField = (name, nextName) => {
+    const { error, ...binding } = form.bindField(name, nextName);
+    const isUnfilled = values[name] === '' && initialValues[name] === '';
+    return isUnfilled && name !== 'deadline'
+      ? { ...binding, warning: error }
+      : { ...binding, error };
+  };
+
   return {
     ...form,
+    bindField,
     context,
     profileCurrency: profile.currency,
     paymentMethodSuggestions: getPaymentMethodSuggestions(agreements),
