@@ -65,3 +65,17 @@ for (const [description, text] of Object.entries({
     await expect(getField(page, 'Message')).toHaveValue('');
   });
 }
+
+test('a scrolled message is clipped below its floating label', async ({ page }) => {
+  await pressButton(page, 'Add pitch');
+  await fillField(page, 'Message', 'One line\n'.repeat(40));
+  const label = page.getByTestId('text-input-outlined-label-active').filter({ hasText: 'Message' });
+
+  await expect(async () => {
+    const labelBox = await label.boundingBox();
+    const scrollportTop = await getField(page, 'Message').evaluate(
+      (input) => input.getBoundingClientRect().top + input.clientTop,
+    );
+    expect(scrollportTop).toBeGreaterThanOrEqual(Math.floor(labelBox.y + labelBox.height));
+  }).toPass({ timeout: 5000 });
+});

@@ -10,26 +10,20 @@ import {
 import { TextInput } from 'react-native-paper';
 import { MAX_NATIVE_INPUT_LENGTH } from '../../rules/limits';
 import { validateInputLength } from '../../rules/validation';
-import { maxFontScales, radii } from '../../theme/tokens';
+import { maxFontScales, radii, spacing } from '../../theme/tokens';
 import { FormBodyContext } from '../forms/FormBodyContext';
 import type { FieldBinding } from '../forms/formTypes';
 import FieldFrame, { type FieldNotes } from './FieldFrame';
 
 const LINE_HEIGHT = 22;
 /** Makes a multiline input with one line as tall as a single-line input. */
-const MULTILINE_PADDING = 13;
+const MULTILINE_INSET = 13;
 /** Beyond this height a multiline input scrolls, so that it fits above the keyboard. */
 const MAX_MULTILINE_HEIGHT = 240;
 
 type InputProps = Pick<
   TextInputProps,
-  | 'autoCapitalize'
-  | 'autoComplete'
-  | 'autoCorrect'
-  | 'autoFocus'
-  | 'inputMode'
-  | 'onSubmitEditing'
-  | 'placeholder'
+  'autoCapitalize' | 'autoComplete' | 'autoCorrect' | 'autoFocus' | 'inputMode' | 'onSubmitEditing'
 >;
 
 export interface TextFieldProps extends FieldBinding<string>, FieldNotes, InputProps {
@@ -66,14 +60,11 @@ export default function TextField({
   const error = lengthError ?? validationError;
   const isMultiline = lineCount !== undefined;
   const multilineStyle = isMultiline && {
+    ...styles.multiline,
     minHeight: Math.min(
-      lineCount * LINE_HEIGHT * fontScale + 2 * MULTILINE_PADDING,
+      lineCount * LINE_HEIGHT * fontScale + 2 * MULTILINE_INSET,
       MAX_MULTILINE_HEIGHT,
     ),
-    maxHeight: MAX_MULTILINE_HEIGHT,
-    lineHeight: LINE_HEIGHT,
-    paddingTop: MULTILINE_PADDING,
-    paddingBottom: MULTILINE_PADDING,
     // A native multiline input grows with its text, but a textarea does not by default.
     ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
   };
@@ -127,4 +118,14 @@ export default function TextField({
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radii.field },
+  multiline: {
+    maxHeight: MAX_MULTILINE_HEIGHT,
+    lineHeight: LINE_HEIGHT,
+    // Scrolled text is drawn in the padding, but a border clips it below the floating label.
+    borderColor: 'transparent',
+    borderTopWidth: spacing.sm,
+    borderBottomWidth: spacing.sm,
+    paddingTop: MULTILINE_INSET - spacing.sm,
+    paddingBottom: MULTILINE_INSET - spacing.sm,
+  },
 });
