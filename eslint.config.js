@@ -6,7 +6,7 @@ const ALLOWED_IMPORTS = {
   navigation: ['screens', 'hooks', 'components', 'context', 'rules', 'theme'],
   screens: ['hooks', 'components', 'context', 'rules', 'search', 'theme'],
   hooks: ['components', 'context', 'rules', 'search', 'services', 'storage'],
-  components: ['rules', 'theme'],
+  components: ['rules', 'search', 'theme'],
   context: ['rules', 'search', 'storage', 'services'],
   storage: ['rules', 'services'],
   search: ['rules'],

@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { HighlightedText } from '../../search/highlights';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
 import ToneBadge from '../ui/ToneBadge';
-import type { TextMatches } from './gigListTypes';
 import HighlightedSpans from './HighlightedSpans';
 
 /** Includes the overflow badge. Only matching tags exceed it. */
 const MAX_BADGE_COUNT = 3;
 
-function countVisibleTags(tags: readonly TextMatches[]): number {
+function countVisibleTags(tags: readonly HighlightedText[]): number {
   if (tags.length <= MAX_BADGE_COUNT) return tags.length;
   const matchCount = tags.filter(({ ranges }) => ranges.length > 0).length;
   return Math.max(matchCount, MAX_BADGE_COUNT - 1);
 }
 
 /** `tags` must list the matching tags first. */
-export default function GigCardTags({ tags }: { tags: readonly TextMatches[] }): ReactNode {
+export default function GigCardTags({ tags }: { tags: readonly HighlightedText[] }): ReactNode {
   const visibleCount = countVisibleTags(tags);
   return (
     <View style={[layout.wrapRow, styles.row]}>

@@ -1,10 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
+import type { HighlightedText } from '../../search/highlights';
 import { colors, spacing } from '../../theme/tokens';
-import type { TextMatches } from './gigListTypes';
 
 /** Renders `text` with its `ranges` highlighted. The parent must be a text component. */
-export default function HighlightedSpans({ text, ranges }: TextMatches): ReactNode {
+export default function HighlightedSpans({ text, ranges }: HighlightedText): ReactNode {
   return (
     <>
       {ranges.map(({ start, end }, index) => (
