@@ -78,7 +78,8 @@ export default function AgreementDetailScreen({
         isEditable &&
         (isEditingTerms || editsPaymentTerms) && (
           <EditTermsSheet
-            agreementId={agreementId}
+            key={agreementId}
+            agreement={agreement}
             focusesPaymentTerms={editsPaymentTerms}
             onClose={closeTermsSheet}
           />
