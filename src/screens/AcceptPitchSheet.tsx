@@ -7,31 +7,18 @@ import { useTermsForm } from '../hooks/agreements/useTermsForm';
 import { useActions } from '../hooks/useActions';
 import { useOpenPremium } from '../hooks/useOpenPremium';
 import { acceptPitch } from '../rules/agreements/termsRules';
-import { findById } from '../rules/collections';
 import { createTermsFormValuesFromPitch } from '../rules/forms/termsForm';
 import { formatAcceptanceSummary, getDeadlineSuggestion } from '../rules/forms/termsGuidance';
 import { getGigPitches } from '../rules/queries';
-import type { Gig, Id, Pitch } from '../rules/records';
+import type { Gig, Pitch } from '../rules/records';
 
 interface Props {
-  pitchId: Id;
-  onClose: () => void;
-}
-
-interface FormProps {
   pitch: Pitch;
   gig: Gig;
   onClose: () => void;
 }
 
-export default function AcceptPitchSheet({ pitchId, onClose }: Props): ReactNode {
-  const pitch = useWorkspace((workspace) => findById(workspace.pitches, pitchId));
-  const gig = useWorkspace((workspace) => findById(workspace.gigs, pitch?.gigId));
-  if (!pitch || !gig) return null;
-  return <AcceptPitchForm key={pitchId} pitch={pitch} gig={gig} onClose={onClose} />;
-}
-
-function AcceptPitchForm({ pitch, gig, onClose }: FormProps): ReactNode {
+export default function AcceptPitchSheet({ pitch, gig, onClose }: Props): ReactNode {
   const gigPitches = useWorkspace((workspace) => getGigPitches(workspace, gig.id));
   const now = useNow();
   const dispatch = useDispatch();

@@ -29,7 +29,7 @@ export default function GigDetailScreen({
   const pitches = getGigPitches(workspace, gigId);
   const now = useNow();
   const coach = useCoach(workspace, gigId, now);
-  const { acceptingPitchId, openSheet, closeSheet } = useAcceptPitchSheet();
+  const { selectedPitch, openSheet, closeSheet } = useAcceptPitchSheet();
   const { shareDialogProps, openShareDialog } = useShareTextDialog();
   const { gigActions, isSaving } = useGigActions(gigId, {
     openShareDialog,
@@ -45,8 +45,13 @@ export default function GigDetailScreen({
       }
       footer={<GigDetailFooter status={gig.status} actions={gigActions} isSaving={isSaving} />}
       overlay={
-        acceptingPitchId !== null && (
-          <AcceptPitchSheet pitchId={acceptingPitchId} onClose={closeSheet} />
+        selectedPitch && (
+          <AcceptPitchSheet
+            key={selectedPitch.id}
+            pitch={selectedPitch}
+            gig={gig}
+            onClose={closeSheet}
+          />
         )
       }
     >

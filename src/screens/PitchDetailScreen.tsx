@@ -33,7 +33,7 @@ export default function PitchDetailScreen({
   const now = useNow();
   const { runAction } = useActions();
   const { copyText } = useTextSharing();
-  const { acceptingPitchId, openSheet, closeSheet } = useAcceptPitchSheet();
+  const { selectedPitch, openSheet, closeSheet } = useAcceptPitchSheet();
   const { shareDialogProps, openShareDialog } = useShareTextDialog();
   const actions = usePitchActions(openSheet, openShareDialog);
 
@@ -60,8 +60,13 @@ export default function PitchDetailScreen({
       }
       footer={<PitchDetailFooter pitch={pitch} gig={gig} actions={actions} />}
       overlay={
-        acceptingPitchId !== null && (
-          <AcceptPitchSheet pitchId={acceptingPitchId} onClose={closeSheet} />
+        selectedPitch && (
+          <AcceptPitchSheet
+            key={selectedPitch.id}
+            pitch={selectedPitch}
+            gig={gig}
+            onClose={closeSheet}
+          />
         )
       }
     >

@@ -2,12 +2,12 @@ import { useCallback, useState } from 'react';
 import { useRuntime, useWorkspace } from '../../context/WorkspaceContext';
 import { findById } from '../../rules/collections';
 import { canActivateGig } from '../../rules/plan';
-import type { Id } from '../../rules/records';
+import type { Id, Pitch } from '../../rules/records';
 import { useOpenPremium } from '../useOpenPremium';
 
 interface AcceptPitchSheetState {
-  /** Null while the sheet is closed, and when its pitch no longer exists. */
-  acceptingPitchId: Id | null;
+  /** Undefined while the sheet is closed, and when its pitch no longer exists. */
+  selectedPitch: Pitch | undefined;
   /** Opens Premium instead when the gig is a draft that the plan cannot activate. */
   openSheet: (pitchId: Id) => void;
   closeSheet: () => void;
@@ -18,9 +18,7 @@ export function useAcceptPitchSheet(): AcceptPitchSheetState {
   const { store, services } = useRuntime();
   const openPremium = useOpenPremium();
   const [selectedPitchId, setSelectedPitchId] = useState<Id>();
-  const acceptingPitchId = useWorkspace(
-    ({ pitches }) => findById(pitches, selectedPitchId)?.id ?? null,
-  );
+  const selectedPitch = useWorkspace(({ pitches }) => findById(pitches, selectedPitchId));
 
   const openSheet = useCallback(
     (pitchId: Id) => {
@@ -35,5 +33,5 @@ export function useAcceptPitchSheet(): AcceptPitchSheetState {
   );
   const closeSheet = useCallback(() => setSelectedPitchId(undefined), []);
 
-  return { acceptingPitchId, openSheet, closeSheet };
+  return { selectedPitch, openSheet, closeSheet };
 }
