@@ -1,15 +1,20 @@
+import { useDialogs } from '../components/dialogs/DialogContext';
 import { useShowToast } from '../components/feedback/ToastContext';
+import { useLatestCallback } from '../components/useLatestCallback';
 import { useServices } from '../context/WorkspaceContext';
 
-/** Both functions report their result in a toast and never reject. */
+/** Copying and sharing report their result in a toast and never reject. */
 interface TextSharing {
   copyText: (text: string) => Promise<void>;
   shareText: (text: string) => Promise<void>;
+  /** Previews `text` above Copy and Share. Stable across renders. */
+  openShareDialog: (title: string, text: string) => void;
 }
 
 export function useTextSharing(): TextSharing {
   const services = useServices();
   const showToast = useShowToast();
+  const { requestShare } = useDialogs();
 
   async function copyText(text: string): Promise<void> {
     try {
@@ -29,5 +34,9 @@ export function useTextSharing(): TextSharing {
     }
   }
 
-  return { copyText, shareText };
+  const openShareDialog = useLatestCallback((title: string, text: string) =>
+    requestShare({ title, text, onCopy: copyText, onShare: shareText }),
+  );
+
+  return { copyText, shareText, openShareDialog };
 }

@@ -5,7 +5,6 @@ import DetailSection from '../components/agreements/DetailSection';
 import MessageSection from '../components/agreements/MessageSection';
 import MilestoneSection from '../components/agreements/MilestoneSection';
 import TermsCard from '../components/agreements/TermsCard';
-import ShareTextDialog from '../components/dialogs/ShareTextDialog';
 import MissingRecordView from '../components/layout/MissingRecordView';
 import ScreenHeader from '../components/layout/ScreenHeader';
 import ScreenScaffold from '../components/layout/ScreenScaffold';
@@ -17,7 +16,7 @@ import { useNow } from '../context/useNow';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { useAgreementActions } from '../hooks/agreements/useAgreementActions';
 import { useMilestoneActions } from '../hooks/agreements/useMilestoneActions';
-import { useShareTextDialog } from '../hooks/useShareTextDialog';
+import { useTextSharing } from '../hooks/useTextSharing';
 import type { WorkspaceScreenProps } from '../navigation/routes';
 import { findById } from '../rules/collections';
 import { getAgreementMessages, getAgreementMilestones } from '../rules/queries';
@@ -37,7 +36,7 @@ export default function AgreementDetailScreen({
   const locale = useLocale();
   const actions = useAgreementActions(agreementId);
   const milestoneActions = useMilestoneActions(agreementId, milestones);
-  const { shareDialogProps, openShareDialog } = useShareTextDialog();
+  const { openShareDialog } = useTextSharing();
   const [isEditingTerms, setIsEditingTerms] = useState(false);
 
   function closeTermsSheet(): void {
@@ -60,10 +59,10 @@ export default function AgreementDetailScreen({
               icon="share-variant-outline"
               label="Share terms"
               onPress={() =>
-                openShareDialog({
-                  title: 'Share terms',
-                  text: formatTermsText({ gig, agreement, milestones }, locale),
-                })
+                openShareDialog(
+                  'Share terms',
+                  formatTermsText({ gig, agreement, milestones }, locale),
+                )
               }
             />
           }
@@ -128,7 +127,6 @@ export default function AgreementDetailScreen({
           />
         )}
       </ScrollBody>
-      {shareDialogProps && <ShareTextDialog {...shareDialogProps} />}
     </ScreenScaffold>
   );
 }

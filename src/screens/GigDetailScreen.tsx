@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import CoachPanel from '../components/coach/CoachPanel';
-import ShareTextDialog from '../components/dialogs/ShareTextDialog';
 import GigDetailFooter from '../components/gigDetail/GigDetailFooter';
 import GigDetailHeader from '../components/gigDetail/GigDetailHeader';
 import GigSummary from '../components/gigDetail/GigSummary';
@@ -13,7 +12,6 @@ import { useCoach } from '../hooks/gigDetail/useCoach';
 import { useGigActions } from '../hooks/gigDetail/useGigActions';
 import { usePitchActions } from '../hooks/pitches/usePitchActions';
 import { useRecordWorkspace } from '../hooks/useRecordWorkspace';
-import { useShareTextDialog } from '../hooks/useShareTextDialog';
 import type { WorkspaceScreenProps } from '../navigation/routes';
 import { findById } from '../rules/collections';
 import { getGigPitches } from '../rules/queries';
@@ -30,12 +28,8 @@ export default function GigDetailScreen({
   const now = useNow();
   const coach = useCoach(workspace, gigId, now);
   const { selectedPitch, openSheet, closeSheet } = useAcceptPitchSheet();
-  const { shareDialogProps, openShareDialog } = useShareTextDialog();
-  const { gigActions, isSaving } = useGigActions(gigId, {
-    openShareDialog,
-    onBeforeDelete: retainWorkspace,
-  });
-  const pitchActions = usePitchActions(openSheet, openShareDialog);
+  const { gigActions, isSaving } = useGigActions(gigId, retainWorkspace);
+  const pitchActions = usePitchActions(openSheet);
 
   if (!gig) return <MissingRecordView recordName="gig" onBack={navigation.goBack} />;
   return (
@@ -64,7 +58,6 @@ export default function GigDetailScreen({
           onDismiss={coach.dismissPrompt}
         />
       </PitchList>
-      {shareDialogProps && <ShareTextDialog {...shareDialogProps} />}
     </ScreenScaffold>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import ShareTextDialog from '../components/dialogs/ShareTextDialog';
 import MissingRecordView from '../components/layout/MissingRecordView';
 import ScreenScaffold from '../components/layout/ScreenScaffold';
 import ScrollBody from '../components/layout/ScrollBody';
@@ -14,7 +13,6 @@ import { useAcceptPitchSheet } from '../hooks/agreements/useAcceptPitchSheet';
 import { usePitchActions } from '../hooks/pitches/usePitchActions';
 import { useActions } from '../hooks/useActions';
 import { useRecordWorkspace } from '../hooks/useRecordWorkspace';
-import { useShareTextDialog } from '../hooks/useShareTextDialog';
 import { useTextSharing } from '../hooks/useTextSharing';
 import { useCloseScreen } from '../hooks/useCloseScreen';
 import type { WorkspaceScreenProps } from '../navigation/routes';
@@ -34,8 +32,7 @@ export default function PitchDetailScreen({
   const { runAction } = useActions();
   const { copyText } = useTextSharing();
   const { selectedPitch, openSheet, closeSheet } = useAcceptPitchSheet();
-  const { shareDialogProps, openShareDialog } = useShareTextDialog();
-  const actions = usePitchActions(openSheet, openShareDialog);
+  const actions = usePitchActions(openSheet);
 
   function removePitch(): void {
     retainWorkspace();
@@ -88,7 +85,6 @@ export default function PitchDetailScreen({
         <PitchTextCard title="Private note" text={pitch.privateNote} />
         <PitchReplyButton pitch={pitch} gig={gig} actions={actions} />
       </ScrollBody>
-      {shareDialogProps && <ShareTextDialog {...shareDialogProps} />}
     </ScreenScaffold>
   );
 }

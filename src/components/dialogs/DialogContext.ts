@@ -9,6 +9,13 @@ export interface Confirmation {
   isDestructive?: boolean;
 }
 
+export interface ShareRequest {
+  title: string;
+  text: string;
+  onCopy: (text: string) => void;
+  onShare: (text: string) => void;
+}
+
 export interface OpenDialog {
   dismiss: () => void;
   setIsCovered: (isCovered: boolean) => void;
@@ -17,6 +24,7 @@ export interface OpenDialog {
 export interface Dialogs {
   /** Resolves to whether the user confirmed, or to false when a later request replaces it. */
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
+  requestShare: (request: ShareRequest) => void;
   /** Hides everything below `dialog` from screen readers until the returned function is called. */
   registerDialog: (dialog: OpenDialog) => () => void;
   dismissDialogs: () => void;

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { layout } from '../../theme/layout';
 import ConfirmationDialog, { type ConfirmationRequest } from './ConfirmationDialog';
-import { DialogContext, type Dialogs, type OpenDialog } from './DialogContext';
+import { DialogContext, type Dialogs, type OpenDialog, type ShareRequest } from './DialogContext';
+import ShareTextDialog from './ShareTextDialog';
 
 export default function DialogProvider({ children }: { children: ReactNode }): ReactNode {
-  const [request, setRequest] = useState<ConfirmationRequest | null>(null);
+  const [confirmationRequest, setConfirmationRequest] = useState<ConfirmationRequest | null>(null);
+  const [shareRequest, setShareRequest] = useState<ShareRequest | null>(null);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   const [dialogs] = useState<Dialogs>(() => {
@@ -24,14 +26,15 @@ export default function DialogProvider({ children }: { children: ReactNode }): R
         new Promise((resolve) => {
           resolveConfirmation?.(false);
           resolveConfirmation = resolve;
-          setRequest({
+          setConfirmationRequest({
             ...confirmation,
             onAnswer: (isConfirmed) => {
-              setRequest(null);
+              setConfirmationRequest(null);
               resolve(isConfirmed);
             },
           });
         }),
+      requestShare: setShareRequest,
       registerDialog: (dialog) => {
         setDialogStack([...dialogStack, dialog]);
         return () => setDialogStack(dialogStack.filter((other) => other !== dialog));
@@ -46,7 +49,10 @@ export default function DialogProvider({ children }: { children: ReactNode }): R
         <View aria-hidden={isDialogOpen} collapsable={false} style={layout.fill}>
           {children}
         </View>
-        {request && <ConfirmationDialog {...request} />}
+        {confirmationRequest && <ConfirmationDialog {...confirmationRequest} />}
+        {shareRequest && (
+          <ShareTextDialog {...shareRequest} onDismiss={() => setShareRequest(null)} />
+        )}
       </Portal.Host>
     </DialogContext>
   );

@@ -3,13 +3,10 @@ import { layout } from '../../theme/layout';
 import ActionButton from '../ui/ActionButton';
 import SurfaceCard from '../ui/SurfaceCard';
 import Typography from '../ui/Typography';
+import type { ShareRequest } from './DialogContext';
 import ModalDialog from './ModalDialog';
 
-interface Props {
-  title: string;
-  text: string;
-  onCopy: (text: string) => void;
-  onShare: (text: string) => void;
+interface Props extends ShareRequest {
   onDismiss: () => void;
 }
 

@@ -11,14 +11,9 @@ import type { Id } from '../../rules/records';
 import type { Rule } from '../../rules/rule';
 import { formatGigText } from '../../rules/shareText';
 import { useActions } from '../useActions';
-import type { OpenShareDialog } from '../useShareTextDialog';
+import { useTextSharing } from '../useTextSharing';
 import { useWorkspaceNavigation } from '../useWorkspaceNavigation';
 import { useOpenGigAgreement } from './useOpenGigAgreement';
-
-interface GigActionOptions {
-  openShareDialog: OpenShareDialog;
-  onBeforeDelete: () => void;
-}
 
 interface GigActionsState {
   gigActions: GigActions;
@@ -26,15 +21,13 @@ interface GigActionsState {
   isSaving: boolean;
 }
 
-export function useGigActions(
-  gigId: Id,
-  { openShareDialog, onBeforeDelete }: GigActionOptions,
-): GigActionsState {
+export function useGigActions(gigId: Id, onBeforeDelete: () => void): GigActionsState {
   const { store } = useRuntime();
   const navigation = useWorkspaceNavigation();
   const locale = useLocale();
   const { runAction } = useActions();
   const { requestConfirmation } = useDialogs();
+  const { openShareDialog } = useTextSharing();
   const openGigAgreement = useOpenGigAgreement();
   const [isSaving, setIsSaving] = useState(false);
 
@@ -55,7 +48,7 @@ export function useGigActions(
 
   function shareGig(): void {
     const gig = findById(store.getState().gigs, gigId);
-    if (gig) openShareDialog({ title: 'Share as text', text: formatGigText(gig, locale) });
+    if (gig) openShareDialog('Share as text', formatGigText(gig, locale));
   }
 
   async function requestArchive(): Promise<void> {

@@ -7,18 +7,16 @@ import type { Id } from '../../rules/records';
 import { formatDeclineText, formatFollowUpText } from '../../rules/shareText';
 import { useOpenGigAgreement } from '../gigDetail/useOpenGigAgreement';
 import { useActions } from '../useActions';
-import type { OpenShareDialog } from '../useShareTextDialog';
+import { useTextSharing } from '../useTextSharing';
 import { useWorkspaceNavigation } from '../useWorkspaceNavigation';
 
-/** The result is stable while both arguments are, so an unchanged row does not re-render. */
-export function usePitchActions(
-  openAcceptSheet: (pitchId: Id) => void,
-  openShareDialog: OpenShareDialog,
-): PitchActions {
+/** The result is stable while `openAcceptSheet` is, so an unchanged row does not re-render. */
+export function usePitchActions(openAcceptSheet: (pitchId: Id) => void): PitchActions {
   const navigation = useWorkspaceNavigation();
   const locale = useLocale();
   const { displayName } = useProfile();
   const { runAction } = useActions();
+  const { openShareDialog } = useTextSharing();
   const openGigAgreement = useOpenGigAgreement();
 
   return useMemo<PitchActions>(
@@ -38,12 +36,9 @@ export function usePitchActions(
         runAction(reopenPitch, { pitchId: id }, { message: 'Pitch reopened' }),
       openAgreement: ({ gigId }) => openGigAgreement(gigId),
       shareDecline: (pitch, gig) =>
-        openShareDialog({
-          title: 'Courteous decline',
-          text: formatDeclineText(gig, pitch, displayName),
-        }),
+        openShareDialog('Courteous decline', formatDeclineText(gig, pitch, displayName)),
       shareFollowUp: (pitch, gig) =>
-        openShareDialog({ title: 'Follow up', text: formatFollowUpText(gig, pitch, locale) }),
+        openShareDialog('Follow up', formatFollowUpText(gig, pitch, locale)),
     }),
     [
       navigation,
