@@ -3,7 +3,7 @@ import { useRuntime } from '../context/WorkspaceContext';
 import type { FormDraftKey } from '../storage/formDraftStore';
 import { isJsonObject } from '../storage/json';
 
-export interface FormValues<Values> {
+interface FormValues<Values> {
   values: Values;
   /** The fields that differ from their initial values. */
   changes: Partial<Values>;

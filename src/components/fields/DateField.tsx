@@ -9,8 +9,6 @@ import PickerFrame from './PickerFrame';
 
 interface Props extends FieldBinding<CalendarDate>, FieldNotes {
   label: string;
-  /** Defaults to `label`. */
-  accessibilityLabel?: string;
   today: CalendarDate;
 }
 
@@ -18,7 +16,6 @@ interface Props extends FieldBinding<CalendarDate>, FieldNotes {
 export default function DateField({
   ref,
   label,
-  accessibilityLabel = label,
   value,
   onChange,
   today,
@@ -36,13 +33,7 @@ export default function DateField({
         icon="calendar-blank-outline"
         hasError={error !== undefined}
       >
-        <DateControl
-          label={accessibilityLabel}
-          value={value}
-          text={text}
-          today={today}
-          onChange={onChange}
-        />
+        <DateControl label={label} value={value} text={text} today={today} onChange={onChange} />
       </PickerFrame>
     </FieldFrame>
   );

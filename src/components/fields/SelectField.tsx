@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import type { FieldBinding } from '../forms/formTypes';
 import { getOptionLabel, type Option } from '../ui/options';
-import FieldFrame, { type FieldNotes } from './FieldFrame';
+import FieldFrame from './FieldFrame';
 import PickerFrame from './PickerFrame';
 import SelectControl from './SelectControl';
 
-export interface SelectFieldProps<Value extends string> extends FieldBinding<Value>, FieldNotes {
+export interface SelectFieldProps<Value extends string> extends FieldBinding<Value> {
   label: string;
+  hint?: string;
   options: readonly Option<Value>[];
   /** Removes the control. `hint` should then state the value and the reason. */
   isLocked?: boolean;

@@ -1,14 +1,13 @@
 import { memo, useCallback, type ReactNode } from 'react';
 import { getAttributeFilters } from '../../rules/gigs/gigFilters';
-import { CATEGORY_LABELS, GIG_STATUS_LABELS } from '../../rules/labels';
+import { GIG_STATUS_LABELS } from '../../rules/labels';
 import {
-  GIG_CATEGORIES,
   GIG_STATUSES,
   type GigCategory,
   type GigFilters,
   type GigStatus,
 } from '../../rules/records';
-import { CATEGORY_ICONS } from '../gigs/categoryIcons';
+import { CATEGORY_ICONS, CATEGORY_OPTIONS } from '../gigs/categoryIcons';
 import { useLocale } from '../LocaleContext';
 import ChipButton from '../ui/ChipButton';
 import { createOptions } from '../ui/options';
@@ -17,7 +16,6 @@ import FacetChipRow from './FacetChipRow';
 import type { GigResults } from './gigListTypes';
 
 const STATUS_OPTIONS = createOptions(GIG_STATUSES, GIG_STATUS_LABELS);
-const CATEGORY_OPTIONS = createOptions(GIG_CATEGORIES, CATEGORY_LABELS);
 
 interface Props {
   filters: GigFilters;

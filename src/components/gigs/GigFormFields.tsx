@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { GigFormValues } from '../../rules/forms/gigForm';
-import { CATEGORY_LABELS, DURATION_UNIT_LABELS } from '../../rules/labels';
+import { DURATION_UNIT_LABELS } from '../../rules/labels';
 import { LIMITS } from '../../rules/limits';
-import { DURATION_UNITS, GIG_CATEGORIES } from '../../rules/records';
+import { DURATION_UNITS } from '../../rules/records';
 import AmountField from '../fields/AmountField';
 import ChipListField from '../fields/ChipListField';
 import CurrencyField from '../fields/CurrencyField';
@@ -12,8 +12,8 @@ import SwitchField from '../fields/SwitchField';
 import TextField from '../fields/TextField';
 import type { FormFields } from '../forms/formTypes';
 import { createOptions } from '../ui/options';
+import { CATEGORY_OPTIONS } from './categoryIcons';
 
-const CATEGORY_OPTIONS = createOptions(GIG_CATEGORIES, CATEGORY_LABELS);
 const DURATION_UNIT_OPTIONS = createOptions(DURATION_UNITS, DURATION_UNIT_LABELS);
 
 interface Props {

@@ -1,5 +1,9 @@
-import type { GigCategory } from '../../rules/records';
+import { CATEGORY_LABELS } from '../../rules/labels';
+import { GIG_CATEGORIES, type GigCategory } from '../../rules/records';
 import type { IconName } from '../ui/GlyphIcon';
+import { createOptions } from '../ui/options';
+
+export const CATEGORY_OPTIONS = createOptions(GIG_CATEGORIES, CATEGORY_LABELS);
 
 export const CATEGORY_ICONS: Record<GigCategory, IconName> = {
   design: 'palette-outline',

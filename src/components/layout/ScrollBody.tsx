@@ -1,19 +1,13 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/tokens';
 
-interface Props {
-  children: ReactNode;
-  ref?: Ref<ScrollView>;
-}
-
 /** The scrolling content of a screen, with the page margins. */
-export default function ScrollBody({ children, ref }: Props): ReactNode {
+export default function ScrollBody({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
-      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + insets.bottom }]}
     >

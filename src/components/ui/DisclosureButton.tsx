@@ -8,15 +8,22 @@ import Typography from './Typography';
 
 interface Props {
   label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
   isExpanded: boolean;
   onChange: (isExpanded: boolean) => void;
 }
 
-/** Expands and collapses the content above it. */
-export default function DisclosureButton({ label, isExpanded, onChange }: Props): ReactNode {
+/** Expands and collapses a section or a menu. */
+export default function DisclosureButton({
+  label,
+  accessibilityLabel = label,
+  isExpanded,
+  onChange,
+}: Props): ReactNode {
   return (
     <TouchTarget
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-expanded={isExpanded}
       onPress={() => onChange(!isExpanded)}
       style={styles.button}

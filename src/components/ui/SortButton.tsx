@@ -1,12 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { layout } from '../../theme/layout';
-import { spacing } from '../../theme/tokens';
 import MenuDialog from '../dialogs/MenuDialog';
-import GlyphIcon from './GlyphIcon';
+import DisclosureButton from './DisclosureButton';
 import { getOptionLabel, type Option } from './options';
-import TouchTarget from './TouchTarget';
-import Typography from './Typography';
 
 interface Props<Order extends string> {
   options: readonly Option<Order>[];
@@ -23,16 +18,12 @@ export default function SortButton<Order extends string>({
   const label = getOptionLabel(options, value);
   return (
     <>
-      <TouchTarget
-        aria-label={`Order: ${label}`}
-        onPress={() => setIsMenuOpen(true)}
-        style={styles.button}
-      >
-        <Typography variant="label" color="primary" style={layout.shrink}>
-          {label}
-        </Typography>
-        <GlyphIcon name="chevron-down" size={18} color="primary" />
-      </TouchTarget>
+      <DisclosureButton
+        label={label}
+        accessibilityLabel={`Order: ${label}`}
+        isExpanded={isMenuOpen}
+        onChange={setIsMenuOpen}
+      />
       {isMenuOpen && (
         <MenuDialog
           title="Order by"
@@ -47,7 +38,3 @@ export default function SortButton<Order extends string>({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
-});
