@@ -1,4 +1,4 @@
-import { getDropIndex, getRowTranslation } from '../../src/components/agreements/dragGeometry';
+import { getDropIndex, getRowTranslation } from '../../src/components/sortableList/dragGeometry';
 
 const ROW_HEIGHTS = [60, 200, 80];
 

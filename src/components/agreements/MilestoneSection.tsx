@@ -4,12 +4,12 @@ import { findById } from '../../rules/collections';
 import type { CurrencyCode, Id, Milestone, Timestamp } from '../../rules/records';
 import { spacing } from '../../theme/tokens';
 import MenuDialog from '../dialogs/MenuDialog';
+import SortableList from '../sortableList/SortableList';
 import type { MenuItem } from '../ui/MenuRow';
 import SurfaceCard from '../ui/SurfaceCard';
 import DetailSection from './DetailSection';
 import MilestoneProgressBar from './MilestoneProgressBar';
 import MilestoneRow from './MilestoneRow';
-import SortableList from './SortableList';
 
 export interface MilestoneActions {
   openEditor: () => void;

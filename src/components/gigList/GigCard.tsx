@@ -6,7 +6,7 @@ import { formatBudget } from '../../rules/moneyFormat';
 import type { Gig, Id, Pitch, Timestamp } from '../../rules/records';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
-import { CATEGORY_ICONS } from '../gigs/categoryIcons';
+import { CATEGORY_ICONS } from '../gigs/categories';
 import GigStatusBadge from '../gigs/GigStatusBadge';
 import { useLocale } from '../LocaleContext';
 import GlyphIcon from '../ui/GlyphIcon';

@@ -7,7 +7,7 @@ import {
   type GigFilters,
   type GigStatus,
 } from '../../rules/records';
-import { CATEGORY_ICONS, CATEGORY_OPTIONS } from '../gigs/categoryIcons';
+import { CATEGORY_ICONS, CATEGORY_OPTIONS } from '../gigs/categories';
 import { useLocale } from '../LocaleContext';
 import ChipButton from '../ui/ChipButton';
 import { createOptions } from '../ui/options';

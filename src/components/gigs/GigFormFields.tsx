@@ -12,7 +12,7 @@ import SwitchField from '../fields/SwitchField';
 import TextField from '../fields/TextField';
 import type { FormFields } from '../forms/formTypes';
 import { createOptions } from '../ui/options';
-import { CATEGORY_OPTIONS } from './categoryIcons';
+import { CATEGORY_OPTIONS } from './categories';
 
 const DURATION_UNIT_OPTIONS = createOptions(DURATION_UNITS, DURATION_UNIT_LABELS);
 

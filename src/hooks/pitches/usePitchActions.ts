@@ -5,7 +5,7 @@ import { useProfile } from '../../context/useProfile';
 import { declinePitch, reopenPitch, setPitchShortlisted } from '../../rules/pitches/pitchRules';
 import type { Id } from '../../rules/records';
 import { formatDeclineText, formatFollowUpText } from '../../rules/shareText';
-import { useOpenGigAgreement } from '../gigDetail/useOpenGigAgreement';
+import { useOpenGigAgreement } from '../gigs/useOpenGigAgreement';
 import { useActions } from '../useActions';
 import { useTextSharing } from '../useTextSharing';
 import { useWorkspaceNavigation } from '../useWorkspaceNavigation';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDialogs } from '../../components/dialogs/DialogContext';
-import type { GigActions } from '../../components/gigDetail/gigActions';
+import type { GigActions } from '../../components/gigs/gigActions';
 import { useLocale } from '../../components/LocaleContext';
 import { useRuntime } from '../../context/WorkspaceContext';
 import { findById } from '../../rules/collections';

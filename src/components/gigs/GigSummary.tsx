@@ -7,12 +7,12 @@ import { formatBudget } from '../../rules/moneyFormat';
 import type { Gig, Timestamp } from '../../rules/records';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
-import GigStatusBadge from '../gigs/GigStatusBadge';
 import { useLocale } from '../LocaleContext';
 import ToneBadge from '../ui/ToneBadge';
 import TouchTarget from '../ui/TouchTarget';
 import Typography from '../ui/Typography';
 import BriefText from './BriefText';
+import GigStatusBadge from './GigStatusBadge';
 
 interface Props {
   gig: Gig;
