@@ -6,6 +6,7 @@ import {
   buildPitchedWorkspace,
   PREMIUM_ENTITLEMENT,
 } from '../support/builders';
+import { failWrites } from '../support/failWrites';
 import {
   fillField,
   flushUpdates,
@@ -136,7 +137,7 @@ describe('Confirm', () => {
   test('keeps the input and shows an error when the save fails', async () => {
     const { services } = await openAcceptSheet();
     await selectRequiredTerms();
-    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+    failWrites(services.storage);
     await pressButton('Confirm');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/save/);

@@ -8,7 +8,14 @@ import {
 import { openAgreementDetail } from '../support/agreementScreens';
 import { buildGig, buildWorkspace, PREMIUM_ENTITLEMENT } from '../support/builders';
 import { createFakeBilling } from '../support/fakeBilling';
-import { fillField, openTab, pressButton, pressControl, selectDate } from '../support/interactions';
+import {
+  fillField,
+  getCard,
+  openTab,
+  pressButton,
+  pressControl,
+  selectDate,
+} from '../support/interactions';
 import { openGigDetail } from '../support/openGigDetail';
 import { openPremium } from '../support/openPremium';
 import { openProfile } from '../support/openProfile';
@@ -16,10 +23,6 @@ import { renderApp } from '../support/renderApp';
 import { openAcceptSheet } from '../support/termsSheet';
 
 const GIG_TITLE = buildGig().title;
-
-function getCard(title: string) {
-  return screen.getByRole('button', { name: title });
-}
 
 async function publishNewGig(title: string, tags = '') {
   await pressButton('New gig');

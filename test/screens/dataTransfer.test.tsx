@@ -8,6 +8,7 @@ import {
   buildWorkspace,
   NOW,
 } from '../support/builders';
+import { failWrites } from '../support/failWrites';
 import { flushUpdates, pressButton } from '../support/interactions';
 import { openProfile } from '../support/openProfile';
 
@@ -129,7 +130,7 @@ describe('Import data', () => {
 
   test('reports a failed save', async () => {
     const { services } = await pickImportFile(EXPORT_TEXT);
-    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+    failWrites(services.storage);
     await pressButton('Import');
 
     expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();

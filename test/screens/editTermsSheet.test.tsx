@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { openAgreementDetail } from '../support/agreementScreens';
 import { buildAgreedWorkspace, buildAgreement, buildMilestone, NOW } from '../support/builders';
-import { fillField, openTab, pressButton, pressControl, selectDate } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { fillField, pressButton, pressControl, selectDate } from '../support/interactions';
 import { addMilestoneRow } from '../support/termsSheet';
 
 const MILESTONES = [
@@ -10,14 +10,12 @@ const MILESTONES = [
 ];
 
 async function openEditSheet() {
-  const app = await renderApp({
+  const app = await openAgreementDetail({
     workspace: buildAgreedWorkspace({
       agreements: [buildAgreement({ paymentTerms: 'milestones' })],
       milestones: MILESTONES,
     }),
   });
-  await openTab('Agreements');
-  await pressButton(/Logo for a corner café/);
   await pressButton('Edit terms');
   return app;
 }

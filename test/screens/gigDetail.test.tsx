@@ -11,6 +11,7 @@ import {
   buildWorkspace,
   NOW,
 } from '../support/builders';
+import { failWrites } from '../support/failWrites';
 import { openTab, pressButton } from '../support/interactions';
 import { openGigDetail, pressGigMenuItem } from '../support/openGigDetail';
 import { renderApp } from '../support/renderApp';
@@ -193,7 +194,7 @@ describe('Delete', () => {
 
   test('a failed save keeps the gig and says so', async () => {
     const { services } = await openGig();
-    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+    failWrites(services.storage);
     await pressGigMenuItem('Delete');
     await pressButton('Delete');
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildGig, buildWorkspace } from '../support/builders';
+import { failWrites } from '../support/failWrites';
 import {
   fillField,
   flushUpdates,
@@ -94,7 +95,7 @@ describe('saving', () => {
 
   test('a failed save keeps the input and says so', async () => {
     const { services } = await openNewGig();
-    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+    failWrites(services.storage);
     await pressButton('Publish');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Not saved/);

@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
 import * as highlights from '../../src/search/highlights';
+import { failWrites } from '../support/failWrites';
 import { buildGigListWorkspace, SAVED_SEARCH, TITLES } from '../support/gigListWorkspace';
 import {
   fillField,
   flushUpdates,
+  getCard,
   pressButton,
   pressControl,
   selectOption,
@@ -13,10 +15,6 @@ import { renderApp } from '../support/renderApp';
 
 function renderGigList() {
   return renderApp({ workspace: buildGigListWorkspace({ savedSearches: [SAVED_SEARCH] }) });
-}
-
-function getCard(title: string) {
-  return screen.getByRole('button', { name: new RegExp(title) });
 }
 
 /** Ignores order, because FlashList recycles rows without reordering them in the tree. */
@@ -179,7 +177,7 @@ describe('saved searches', () => {
 
   test('a failed save keeps the name and shows an error', async () => {
     const { services } = await renderGigList();
-    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+    failWrites(services.storage);
     await saveSearchAs('Everything');
 
     expect(screen.getByLabelText('Name this search')).toHaveDisplayValue('Everything');

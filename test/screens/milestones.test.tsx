@@ -4,6 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { openAgreementDetail } from '../support/agreementScreens';
 import { buildAgreedWorkspace, buildAgreement, buildMilestone } from '../support/builders';
+import { failWrites } from '../support/failWrites';
 import { fillField, flushUpdates, pressButton, selectDate } from '../support/interactions';
 import { delayWrites } from '../support/slowStorage';
 
@@ -100,7 +101,7 @@ describe('the editor', () => {
   test('keeps the input when the save fails', async () => {
     const { services } = await openDetail();
     await fillNewMilestone();
-    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+    failWrites(services.storage);
     await pressButton('Save');
 
     expect(screen.getByText(/^Not saved/)).toBeVisible();
@@ -160,7 +161,7 @@ describe('the list', () => {
 
   test('a drag reverts when the save fails', async () => {
     const { services } = await openDetail();
-    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+    failWrites(services.storage);
     await dragFirstRow(2 * ROW_HEIGHT);
 
     expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();

@@ -8,8 +8,9 @@ import {
   NOW,
 } from '../support/builders';
 import { createFakeReminderScheduler } from '../support/fakeReminderScheduler';
-import { fillField, openTab, pressButton, pressControl } from '../support/interactions';
+import { fillField, openTab, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { selectRequiredTerms } from '../support/termsSheet';
 
 async function launchWithPitch(options?: Parameters<typeof createFakeReminderScheduler>[0]) {
   const reminders = createFakeReminderScheduler(options);
@@ -21,9 +22,7 @@ async function confirmAgreement() {
   await pressButton(/Logo for a corner café/);
   await pressButton('Accept Fern Studio');
   await fillField('Scope', 'One logo and two menu boards.');
-  await pressButton(/^In 14 days/);
-  await pressControl('radio', 'On completion');
-  await fillField('Payment method note', 'Cash');
+  await selectRequiredTerms();
   await pressButton('Confirm');
   await waitForReminderSync();
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { PREMIUM_ENTITLEMENT } from '../support/builders';
+import { failWrites } from '../support/failWrites';
 import { createFakeBilling } from '../support/fakeBilling';
 import { flushUpdates, pressButton, pressControl } from '../support/interactions';
 import { openPremium } from '../support/openPremium';
@@ -79,7 +80,7 @@ describe('Subscribe', () => {
 
   test('a purchase that cannot be saved points to Restore Purchases', async () => {
     const { services } = await openPremium();
-    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+    failWrites(services.storage);
     await pressButton('Subscribe');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Not saved.*use Restore Purchases/);

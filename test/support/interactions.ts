@@ -17,6 +17,11 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
+/** Returns the button of a gig card, an agreement card or a pitch row that contains `title`. */
+export function getCard(title: string) {
+  return screen.getByRole('button', { name: title });
+}
+
 /** React Navigation gives a tab the button role on iOS. */
 export function openTab(name: 'Gigs' | 'Agreements' | 'Profile') {
   return Platform.OS === 'ios'
