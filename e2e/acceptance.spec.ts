@@ -1,5 +1,4 @@
-import { expect, type Page } from '@playwright/test';
-import type { Workspace } from '../src/rules/workspace';
+import { expect } from '@playwright/test';
 import {
   DECIDED_PITCHES_WORKSPACE,
   DONE_MILESTONES_WORKSPACE,
@@ -17,20 +16,15 @@ import {
   selectRadio,
 } from './support/controls';
 import { launchApp, test } from './support/fixtures';
-import { completeOnboarding, createGig, fillFields } from './support/flows';
+import {
+  completeOnboarding,
+  createGig,
+  fillFields,
+  openAgreementDetail,
+  openGigDetail,
+} from './support/flows';
 
 const GIG_TITLE = buildGig().title;
-
-async function openGigDetail(page: Page, workspace: Workspace) {
-  await launchApp(page, { workspace });
-  await getCard(page, GIG_TITLE).click();
-}
-
-async function openAgreementDetail(page: Page, workspace: Workspace) {
-  await launchApp(page, { workspace });
-  await openTab(page, 'Agreements');
-  await getCard(page, GIG_TITLE).click();
-}
 
 test('1. Fresh install: finish onboarding with a name → the Gigs list shows the empty state.', async ({
   page,

@@ -1,13 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import { buildAgreedWorkspace, buildAgreement, buildMilestone } from '../test/support/builders';
-import { getButton, getVisibleText, openTab, pressButton } from './support/controls';
+import { getButton, getVisibleText, openTab, swipeVertically } from './support/controls';
 import { launchApp, test } from './support/fixtures';
+import { navigateToAgreement } from './support/flows';
 
 const LONG_TITLE = 'Two rounds of changes to the logo, the menu boards and the sign above the door';
 
 async function openDetail(page: Page) {
-  await openTab(page, 'Agreements');
-  await pressButton(page, /Logo for a corner café/);
+  await navigateToAgreement(page);
   await getButton(page, 'Cancel agreement').scrollIntoViewIfNeeded();
 }
 
@@ -31,17 +31,6 @@ async function dragMilestone(page: Page, fromIndex: number, toIndex: number) {
   await page.mouse.down();
   await page.mouse.move(end.x, end.y, { steps: 20 });
   await page.mouse.up();
-}
-
-async function swipeVertically(page: Page, { x, y }: { x: number; y: number }, distance: number) {
-  const stepCount = 20;
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
-  for (let step = 1; step <= stepCount; step++) {
-    const touchPoints = [{ x, y: y + (distance * step) / stepCount }];
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 /** Compares the order on screen, which includes the translation of each row. */

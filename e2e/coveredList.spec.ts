@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { buildGig, buildPitch, buildWorkspace } from '../test/support/builders';
 import { getButton, pressButton } from './support/controls';
-import { launchApp, test } from './support/fixtures';
+import { test } from './support/fixtures';
+import { openGigDetail } from './support/flows';
 
 const WORKSPACE = buildWorkspace({
   gigs: [buildGig(), buildGig({ id: 'gig-2', title: 'Shop shelving' })],
@@ -9,8 +10,7 @@ const WORKSPACE = buildWorkspace({
 });
 
 test.beforeEach(async ({ page }) => {
-  await launchApp(page, { workspace: WORKSPACE });
-  await pressButton(page, /corner café/);
+  await openGigDetail(page, WORKSPACE);
 });
 
 test('the gig list drops a gig that was archived while the list was covered', async ({ page }) => {

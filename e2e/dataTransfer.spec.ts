@@ -10,6 +10,7 @@ import {
 } from '../test/support/builders';
 import { fillField, getVisibleText, openTab, pressButton } from './support/controls';
 import { launchApp, test } from './support/fixtures';
+import { chooseImportFile } from './support/flows';
 
 const SPECIAL_TEXT = 'She said "hi" & it’s \\ fine 🎨\n<script>console.error("executed")</script>';
 
@@ -29,12 +30,6 @@ async function downloadExport(page: Page) {
 
 function parseRecords(exportFile: Buffer) {
   return { ...JSON.parse(exportFile.toString()), exportedAt: undefined };
-}
-
-async function chooseImportFile(page: Page, buffer: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Import data');
-  await (await fileChooser).setFiles({ name: 'export.json', mimeType: 'application/json', buffer });
 }
 
 /** Clears the storage and completes onboarding again. */

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { buildGig, buildPitch, buildWorkspace } from '../test/support/builders';
-import { getButton, pressButton } from './support/controls';
-import { launchApp, test } from './support/fixtures';
+import { getButton, getDialog, pressButton } from './support/controls';
+import { test } from './support/fixtures';
+import { openGigDetail } from './support/flows';
 
 /** The delay lets the first click replace the control before the second one arrives. */
 function doubleClickButton(page: Page, name: string, position?: { x: number; y: number }) {
@@ -10,15 +11,14 @@ function doubleClickButton(page: Page, name: string, position?: { x: number; y: 
 
 test.beforeEach(async ({ page }) => {
   const pitches = [buildPitch(), buildPitch({ id: 'pitch-2', applicantName: 'Inkwell Signs' })];
-  await launchApp(page, { workspace: buildWorkspace({ gigs: [buildGig()], pitches }) });
-  await pressButton(page, /Logo for a corner café/);
+  await openGigDetail(page, buildWorkspace({ gigs: [buildGig()], pitches }));
 });
 
 test('a double click on Delete does not answer its confirmation', async ({ page }) => {
   await pressButton(page, 'More actions');
   await doubleClickButton(page, 'Delete', { x: 280, y: 24 });
 
-  await expect(page.getByRole('dialog', { name: 'Delete this gig?' })).toBeVisible();
+  await expect(getDialog(page, 'Delete this gig?')).toBeVisible();
 });
 
 test('a double click on Accept leaves the sheet open', async ({ page }) => {

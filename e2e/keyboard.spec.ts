@@ -1,18 +1,14 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { buildPitchedWorkspace } from '../test/support/builders';
-import { getButton, pressButton } from './support/controls';
-import { launchApp, test } from './support/fixtures';
+import { getButton, getDialog, pressButton } from './support/controls';
+import { test } from './support/fixtures';
+import { openGigDetail } from './support/flows';
 
 /** More than any modal below has controls. */
 const TAB_PRESS_COUNT = 25;
 
-function getModal(page: Page, name: string) {
-  return page.getByRole('dialog', { name });
-}
-
 test.beforeEach(async ({ page }) => {
-  await launchApp(page, { workspace: buildPitchedWorkspace() });
-  await pressButton(page, /Logo for a corner café/);
+  await openGigDetail(page, buildPitchedWorkspace());
 });
 
 for (const { modalType, opener, title } of [
@@ -22,17 +18,17 @@ for (const { modalType, opener, title } of [
   test.describe(modalType, () => {
     test.beforeEach(async ({ page }) => {
       await getButton(page, opener).press('Enter');
-      await getModal(page, title).waitFor();
+      await getDialog(page, title).waitFor();
     });
 
     test('takes focus when it opens', async ({ page }) => {
-      await expect(getModal(page, title)).toBeFocused();
+      await expect(getDialog(page, title)).toBeFocused();
     });
 
     test('traps the Tab key', async ({ page }) => {
       for (let pressCount = 0; pressCount < TAB_PRESS_COUNT; pressCount++) {
         await page.keyboard.press('Tab');
-        await expect(getModal(page, title).and(page.locator(':focus-within'))).toBeVisible();
+        await expect(getDialog(page, title).and(page.locator(':focus-within'))).toBeVisible();
       }
     });
 

@@ -1,17 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 import { buildGig, buildWorkspace } from '../test/support/builders';
 import { copyText, fillField, getButton, getField, pressButton } from './support/controls';
-import { launchApp, test } from './support/fixtures';
-
-const GIG_CARD_NAME = /Logo for a corner café/;
+import { test } from './support/fixtures';
+import { openGigDetail } from './support/flows';
 
 function copyPitch(page: Page, applicantName: string) {
   return copyText(page, `We can do it for $450, ready in 2 weeks.\n\nThanks,\n${applicantName}`);
 }
 
 test.beforeEach(async ({ page }) => {
-  await launchApp(page, { workspace: buildWorkspace({ gigs: [buildGig()] }) });
-  await pressButton(page, GIG_CARD_NAME);
+  await openGigDetail(page, buildWorkspace({ gigs: [buildGig()] }));
 });
 
 test('a copied pitch is saved in 3 taps', async ({ page }) => {

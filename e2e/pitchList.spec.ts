@@ -3,13 +3,13 @@ import { addHours } from '../src/rules/dates';
 import type { Pitch } from '../src/rules/records';
 import { buildGig, buildPitch, buildWorkspace, NOW } from '../test/support/builders';
 import { fillField, getButton, pressButton } from './support/controls';
-import { launchApp, test } from './support/fixtures';
+import { test } from './support/fixtures';
+import { openGigDetail } from './support/flows';
 
 const MAX_MOUNTED_ROW_COUNT = 25;
 
 async function openPitchList(page: Page, pitches: Pitch[], gig = buildGig()) {
-  await launchApp(page, { workspace: buildWorkspace({ gigs: [gig], pitches }) });
-  await pressButton(page, new RegExp(gig.title));
+  await openGigDetail(page, buildWorkspace({ gigs: [gig], pitches }));
   await expect(page.getByRole('heading', { name: `${pitches.length} pitches` })).toBeVisible();
 }
 

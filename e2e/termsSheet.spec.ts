@@ -3,12 +3,15 @@ import { buildPitchedWorkspace } from '../test/support/builders';
 import {
   fillField,
   getButton,
+  getDialog,
   getField,
   getVisibleText,
   openTab,
   pressButton,
+  swipeVertically,
 } from './support/controls';
-import { launchApp, test } from './support/fixtures';
+import { test } from './support/fixtures';
+import { openGigDetail } from './support/flows';
 
 test.use({ hasTouch: true });
 
@@ -19,42 +22,29 @@ const SPLIT_IN_THREE = ['checkbox', 'Split in 3'];
 const PAYMENT_METHOD = ['button', 'Bank transfer'];
 const CONFIRM = ['button', 'Confirm'];
 
-function getSheet(page: Page) {
-  return page.getByRole('dialog', { name: 'Agree terms' });
-}
-
 /** Taps each `[role, name]` pair in order. */
 async function tapControls(page: Page, controls: string[][]) {
   for (const [role, name] of controls) await page.getByRole(role, { name, exact: true }).tap();
 }
 
-/** Playwright has no touch drag, so this sends the touch events through the DevTools protocol. */
 async function swipeSheetDown(page: Page) {
-  const title = getSheet(page).getByRole('heading', { name: 'Agree terms' });
+  const title = getDialog(page, 'Agree terms').getByRole('heading', { name: 'Agree terms' });
   await title.tap({ trial: true });
   const { x, y } = await title.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  for (let offset = 0; offset <= 600; offset += 40) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: offset === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: x + 100, y: y + 10 + offset }],
-    });
-  }
   // Releasing in motion starts a fling, during which Chromium suppresses the next tap.
-  await page.waitForTimeout(200);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  const releaseDelayMs = 200;
+  await swipeVertically(page, { x: x + 100, y: y + 10 }, 600, releaseDelayMs);
 }
 
 test.beforeEach(async ({ page }) => {
-  await launchApp(page, { workspace: buildPitchedWorkspace() });
-  await pressButton(page, /Logo for a corner café/);
+  await openGigDetail(page, buildPitchedWorkspace());
 });
 
 for (const condition of ['Upfront %', 'On completion']) {
   test(`accepts a pitch in 5 taps and no typing: ${condition}`, async ({ page }) => {
     await tapControls(page, [ACCEPT, DEADLINE, ['radio', condition], PAYMENT_METHOD, CONFIRM]);
 
-    await expect(getSheet(page)).toBeHidden();
+    await expect(getDialog(page, 'Agree terms')).toBeHidden();
     await expect(getVisibleText(page, 'Agreed')).toBeVisible();
   });
 }
@@ -81,7 +71,7 @@ for (const [method, closeSheet] of Object.entries({
     await tapControls(page, [ACCEPT, DEADLINE, ON_MILESTONES, SPLIT_IN_THREE]);
     await fillField(page, 'Agreed amount', '600');
     await closeSheet(page);
-    await expect(getSheet(page)).toBeHidden();
+    await expect(getDialog(page, 'Agree terms')).toBeHidden();
     await tapControls(page, [ACCEPT]);
 
     await expect(getField(page, 'Agreed amount')).toHaveValue('600');
@@ -117,5 +107,5 @@ test('Escape closes the sheet after the focused button is removed', async ({ pag
   await pressButton(page, 'Remove Milestone 1');
   await page.keyboard.press('Escape');
 
-  await expect(getSheet(page)).toBeHidden();
+  await expect(getDialog(page, 'Agree terms')).toBeHidden();
 });

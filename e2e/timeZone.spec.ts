@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { buildAgreedWorkspace } from '../test/support/builders';
-import { fillField, getVisibleText, openTab, pressButton } from './support/controls';
+import { fillField, getVisibleText, pressButton } from './support/controls';
 import { launchApp, test } from './support/fixtures';
+import { navigateToAgreement } from './support/flows';
 
 // Chromium allows one time zone override, and Playwright cannot change its own during a test.
 test.use({ timezoneId: '' });
@@ -10,8 +11,7 @@ test('a deadline saved three times in New York is the same day in Auckland', asy
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setTimezoneOverride', { timezoneId: 'America/New_York' });
   await launchApp(page, { workspace: buildAgreedWorkspace() });
-  await openTab(page, 'Agreements');
-  await pressButton(page, /Logo for a corner café/);
+  await navigateToAgreement(page);
   for (const [label, text] of [
     ['Deadline', '2027-03-15'],
     ['Agreed amount', '475'],
@@ -25,8 +25,7 @@ test('a deadline saved three times in New York is the same day in Auckland', asy
 
   await session.send('Emulation.setTimezoneOverride', { timezoneId: 'Pacific/Auckland' });
   await page.reload();
-  await openTab(page, 'Agreements');
-  await pressButton(page, /Logo for a corner café/);
+  await navigateToAgreement(page);
 
   await expect(getVisibleText(page, 'Mar 15, 2027')).toBeVisible();
   // `confirmedAt` is a timestamp, so its local date shows that the time zone changed.

@@ -10,6 +10,10 @@ export function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
+export function getDialog(page: Page, name: string) {
+  return page.getByRole('dialog', { name });
+}
+
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
@@ -37,4 +41,22 @@ export function getCard(page: Page, title: string) {
 
 export function copyText(page: Page, text: string) {
   return page.evaluate((value) => navigator.clipboard.writeText(value), text);
+}
+
+/** Playwright has no touch drag, so this sends the touch events through the DevTools protocol. */
+export async function swipeVertically(
+  page: Page,
+  { x, y }: { x: number; y: number },
+  distance: number,
+  releaseDelayMs = 0,
+) {
+  const stepCount = 20;
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  for (let step = 1; step <= stepCount; step++) {
+    const touchPoints = [{ x, y: y + (distance * step) / stepCount }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  if (releaseDelayMs > 0) await page.waitForTimeout(releaseDelayMs);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

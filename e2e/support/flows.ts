@@ -1,5 +1,25 @@
 import { expect, type Page } from '@playwright/test';
-import { copyText, fillField, getField, pressButton } from './controls';
+import type { Workspace } from '../../src/rules/workspace';
+import { buildGig } from '../../test/support/builders';
+import { copyText, fillField, getCard, getField, openTab, pressButton } from './controls';
+import { launchApp } from './fixtures';
+
+/** Launches the app and opens the first gig of `workspace`. */
+export async function openGigDetail(page: Page, workspace: Workspace) {
+  await launchApp(page, { workspace });
+  await getCard(page, workspace.gigs[0].title).click();
+}
+
+/** Opens the agreement of the default gig of `buildGig`. */
+export async function navigateToAgreement(page: Page) {
+  await openTab(page, 'Agreements');
+  await getCard(page, buildGig().title).click();
+}
+
+export async function openAgreementDetail(page: Page, workspace: Workspace) {
+  await launchApp(page, { workspace });
+  await navigateToAgreement(page);
+}
 
 export async function completeOnboarding(page: Page, displayName: string) {
   await pressButton(page, 'Next');
@@ -30,4 +50,11 @@ export async function pastePitch(page: Page, message: string) {
   await copyText(page, message);
   await pressButton(page, 'Paste a pitch');
   await expect(getField(page, 'Message')).toHaveValue(message);
+}
+
+/** Starts on Profile. */
+export async function chooseImportFile(page: Page, buffer: Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Import data');
+  await (await fileChooser).setFiles({ name: 'export.json', mimeType: 'application/json', buffer });
 }

@@ -1,5 +1,6 @@
 import { INDEX_KEY } from '../../../src/storage/keys';
-import { fillField, openTab, pressButton } from '../controls';
+import { copyText, fillField, openTab, pressButton } from '../controls';
+import { chooseImportFile } from '../flows';
 import type { Step } from './screenState';
 
 /** Matches the start of the name, because the longest workspace appends to every text. */
@@ -41,22 +42,13 @@ export function scrollToHeading(name: string): Step {
 
 export function pastePitch(message: string): Step {
   return async (page) => {
-    await page.evaluate((text) => navigator.clipboard.writeText(text), message);
+    await copyText(page, message);
     await pressButton(page, 'Paste a pitch');
   };
 }
 
 export function importFile(content: string): Step {
-  return async (page) => {
-    const fileChooser = page.waitForEvent('filechooser');
-    await pressButton(page, 'Import data');
-    const file = {
-      name: 'export.json',
-      mimeType: 'application/json',
-      buffer: Buffer.from(content),
-    };
-    await (await fileChooser).setFiles(file);
-  };
+  return (page) => chooseImportFile(page, Buffer.from(content));
 }
 
 export const failStorageWrites: Step = (page) =>
