@@ -13,7 +13,9 @@ test.beforeEach(async ({ page }) => {
   await openGigDetail(page, WORKSPACE);
 });
 
-test('the gig list drops a gig that was archived while the list was covered', async ({ page }) => {
+test('the gig list removes a gig that was archived while the list was covered', async ({
+  page,
+}) => {
   await pressButton(page, 'More actions');
   await pressButton(page, 'Archive');
   await expect(getButton(page, 'Restore')).toBeVisible();
@@ -22,7 +24,7 @@ test('the gig list drops a gig that was archived while the list was covered', as
   await expect(getButton(page, /corner café|Shop shelving/)).toHaveText([/Shop shelving/]);
 });
 
-test('the pitch list drops a pitch that was deleted while the list was covered', async ({
+test('the pitch list removes a pitch that was deleted while the list was covered', async ({
   page,
 }) => {
   await pressButton(page, /^Fern Studio/);

@@ -208,7 +208,7 @@ test.describe('empty states', () => {
     await expectCardTitles(page, [cart]);
   });
 
-  test('filters that hide every match can be dropped', async ({ page }) => {
+  test('filters that hide every match can be cleared', async ({ page }) => {
     await launchGigList(page);
     await fillField(page, 'Search gigs', 'shelves');
     await getChip(page, 'Active').click();

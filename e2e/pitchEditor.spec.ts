@@ -38,7 +38,7 @@ test('a keyboard paste into the message fills the price', async ({ page }) => {
   await expect(getField(page, 'Proposed price')).toHaveValue('450');
 });
 
-test('a 1 MB paste is refused and the form stays usable', async ({ page }) => {
+test('a 1 MB paste is rejected and the form stays usable', async ({ page }) => {
   await copyText(page, '$1,0\u202e((@'.repeat(125_000));
   await pressButton(page, 'Add pitch');
   await pressButton(page, 'Paste a pitch');

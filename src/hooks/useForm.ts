@@ -82,7 +82,7 @@ export function useForm<Values extends object, Output>({
     };
   }
 
-  async function submit<Value>({ save, onSaved }: SubmitOptions<Output, Value>): Promise<void> {
+  async function submitForm<Value>({ save, onSaved }: SubmitOptions<Output, Value>): Promise<void> {
     if (isLockedRef.current) return;
     if (!result.ok) {
       setTouchedNames(new Set(fieldNames));
@@ -105,7 +105,7 @@ export function useForm<Values extends object, Output>({
     }
   }
 
-  function reset(): void {
+  function resetForm(): void {
     isLockedRef.current = false;
     resetValues();
     setTouchedNames(new Set());
@@ -121,7 +121,7 @@ export function useForm<Values extends object, Output>({
     setValues,
     bindField,
     focusField,
-    submit,
-    reset,
+    submit: submitForm,
+    reset: resetForm,
   };
 }

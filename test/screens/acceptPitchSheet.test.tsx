@@ -18,7 +18,7 @@ import { delayWrites } from '../support/slowStorage';
 import { isTermsSheetOpen, openAcceptSheet, selectRequiredTerms } from '../support/termsSheet';
 
 describe('the form', () => {
-  test('says how many pitches will be declined', async () => {
+  test('shows the count of pitches to decline', async () => {
     await openAcceptSheet();
     expect(screen.getByText('With Fern Studio. 1 other pitch will be declined.')).toBeOnTheScreen();
   });

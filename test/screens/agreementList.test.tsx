@@ -20,7 +20,7 @@ function openListWithDeadline(deadline: string) {
   });
 }
 
-test('the empty state says how to start an agreement', async () => {
+test('the empty state explains how to start an agreement', async () => {
   await openAgreementList({ workspace: buildWorkspace() });
 
   expect(screen.getByText('Accept a pitch to start an agreement.')).toBeVisible();

@@ -108,7 +108,7 @@ describe('Import data', () => {
     ).toBeOnTheScreen();
   });
 
-  test('says when the file holds nothing new', async () => {
+  test('reports a file with no new records', async () => {
     await pickImportFile(EXPORT_TEXT, WORKSPACE);
 
     expect(screen.getByText('Nothing new to import')).toBeOnTheScreen();

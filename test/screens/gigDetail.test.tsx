@@ -47,7 +47,7 @@ describe('fields', () => {
     for (const text of expectedTexts) expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
-  test('a long brief is folded until it is expanded', async () => {
+  test('a long brief is collapsed until it is expanded', async () => {
     await openGig({ brief: `${'Two menu boards. '.repeat(30)}Ask for Dana.` });
     expect(screen.queryByText(/Ask for Dana/)).toBeNull();
 
@@ -192,7 +192,7 @@ describe('Delete', () => {
     expect(screen.getByText('Accept a pitch to start an agreement.')).toBeOnTheScreen();
   });
 
-  test('a failed save keeps the gig and says so', async () => {
+  test('a failed save keeps the gig and shows an error', async () => {
     const { services } = await openGig();
     failWrites(services.storage);
     await pressGigMenuItem('Delete');

@@ -93,7 +93,7 @@ describe('saving', () => {
     expect(await screen.findByRole('button', { name: /Shop sign/ })).toBeOnTheScreen();
   });
 
-  test('a failed save keeps the input and says so', async () => {
+  test('a failed save keeps the input and shows an error', async () => {
     const { services } = await openNewGig();
     failWrites(services.storage);
     await pressButton('Publish');

@@ -105,7 +105,7 @@ describe('on an agreed gig', () => {
     expect(screen.queryByLabelText(/^(Edit|Delete|Decline|Shortlist)/)).toBeNull();
   });
 
-  test('a declined pitch says why it cannot be reopened', async () => {
+  test('a declined pitch explains why it cannot be reopened', async () => {
     await openGigDetail(workspace);
     await pressButton('Inkwell Signs');
 

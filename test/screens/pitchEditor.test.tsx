@@ -54,7 +54,7 @@ describe('pasting', () => {
     ]);
   });
 
-  test('says what it filled', async () => {
+  test('lists the filled fields', async () => {
     const { pasteText } = await openEditor();
     await pasteText('$450, 2 weeks');
 
@@ -103,7 +103,7 @@ describe('pasting', () => {
     expect(getFieldText('Message')).toBe('Forwarded\n\n$450, 2 weeks\n\nThanks again');
   });
 
-  test('another pitch leaves nothing of the first', async () => {
+  test('another pitch replaces every field of the first', async () => {
     const { pasteText } = await openEditor();
     await pasteText(FERN_PITCH);
     await pasteText('$380, 5 days');
@@ -123,14 +123,14 @@ describe('pasting', () => {
     expect(getFieldText('Proposed price')).toBe('100');
   });
 
-  test('says that an hourly rate is not a price', async () => {
+  test('explains that an hourly rate is not a price', async () => {
     const { pasteText } = await openEditor();
     await pasteText('My rate is $40/hour');
 
     expect(screen.getByText(/hourly rate/)).toBeOnTheScreen();
   });
 
-  test('an empty clipboard says what to do', async () => {
+  test('an empty clipboard shows an error', async () => {
     const { pasteText } = await openEditor();
     await pasteText('');
 
@@ -153,7 +153,7 @@ describe('pasting', () => {
     expect(getFieldText('Message')).toBe('😀'.repeat(2000));
   });
 
-  test('1 MB is refused and the field keeps its text', async () => {
+  test('1 MB is rejected and the field keeps its text', async () => {
     await openEditor();
     await fillField('Message', 'Hello');
     await fillField('Message', '$1, '.repeat(250_000));
@@ -171,7 +171,7 @@ describe('recording', () => {
     expect(getFieldText('Applicant name')).toBe('Robin Vale');
   });
 
-  test('stores an earlier arrival date', async () => {
+  test('stores an earlier received date', async () => {
     const { pasteText, readPitches } = await openEditor();
     await pasteText(FERN_PITCH);
     await selectDate('Received on', addDays(getLocalDate(NOW), -3));
@@ -180,7 +180,7 @@ describe('recording', () => {
     expect(await readPitches()).toMatchObject([{ receivedAt: '2027-01-05T12:00:00.000Z' }]);
   });
 
-  test('refuses a future arrival date', async () => {
+  test('rejects a future received date', async () => {
     const { pasteText } = await openEditor();
     await pasteText(FERN_PITCH);
     await selectDate('Received on', '2027-02-01');

@@ -37,7 +37,7 @@ describe('comparing', () => {
     expect(screen.getByText('Three concepts.')).toBeOnTheScreen();
   });
 
-  test('a row shows the price, days, budget position, wait and message', async () => {
+  test('a row shows the price, days, budget position, waiting time and message', async () => {
     await openPitchList([FERN_PITCH]);
 
     for (const text of [

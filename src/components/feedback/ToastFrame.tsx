@@ -3,9 +3,9 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../theme/tokens';
 
-/** Clears the screen header. */
+/** Positions a toast below the screen header. */
 const TOP_OFFSET = 56;
-/** Clears the tab bar and the footer buttons. */
+/** Positions a toast above the tab bar and the footer buttons. */
 const BOTTOM_OFFSET = 88;
 
 /**

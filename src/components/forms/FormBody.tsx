@@ -7,7 +7,7 @@ import type { FormStatus } from './formTypes';
 
 /** Scrolling to a field above this offset keeps the form draft notice in view. */
 const FIRST_FIELD_MAX_TOP = 100;
-/** iOS only. It does not scroll while a multiline input grows, so the last field needs room. */
+/** Scroll range below the last field: iOS does not scroll while a multiline input grows. */
 const CONTENT_INSET = { bottom: 160 };
 
 interface Props {

@@ -52,10 +52,10 @@ function GigCard({ gig, pitches, now, getHighlights, onOpen }: Props): ReactNode
           </Typography>
         )}
         <View style={layout.wrapRow}>
-          <Typography variant="label" style={styles.fact}>
+          <Typography variant="label" style={styles.detail}>
             {formatBudget(gig, locale)}
           </Typography>
-          <Typography color="muted" style={styles.fact}>
+          <Typography color="muted" style={styles.detail}>
             {formatDuration(gig)} · <HighlightedSpans {...location} />
           </Typography>
         </View>
@@ -81,5 +81,5 @@ export default memo(GigCard, arePropsEqual);
 
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.md },
-  fact: { maxWidth: '100%' },
+  detail: { maxWidth: '100%' },
 });

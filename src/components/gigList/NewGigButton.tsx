@@ -5,7 +5,7 @@ import IconButton from '../ui/IconButton';
 
 const BUTTON_SIZE = 56;
 
-/** The bottom padding that lets content scroll clear of the button. */
+/** The bottom padding that lets content scroll above the button. */
 export const NEW_GIG_BUTTON_INSET = BUTTON_SIZE + 2 * spacing.lg;
 
 export default function NewGigButton({ onPress }: { onPress: () => void }): ReactNode {

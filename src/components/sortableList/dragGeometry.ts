@@ -26,10 +26,10 @@ function getDropDistance(
 /** Returns the index nearest to the dragged row. */
 export function getDropIndex(rowHeights: readonly number[], { fromIndex, distance }: Drag): number {
   'worklet';
-  const gaps = rowHeights.map((_height, index) =>
+  const deviations = rowHeights.map((_height, index) =>
     Math.abs(getDropDistance(rowHeights, fromIndex, index) - distance),
   );
-  return gaps.indexOf(Math.min(...gaps));
+  return deviations.indexOf(Math.min(...deviations));
 }
 
 /** The dragged row stays within the list, and each row that it has passed shifts by its height. */

@@ -32,7 +32,7 @@ export default function MilestoneListField({
   const { requestConfirmation } = useDialogs();
   const [expandedKey, setExpandedKey] = useState<string>();
   const rows = getMilestoneRows(changes, context);
-  // A split assigns the whole amount, so it leaves no room for saved milestones.
+  // A split assigns the whole amount, so saved milestones would exceed the total.
   const showsSplitChips = changes.splitCount !== null || !rows.some((row) => row.savedMilestone);
 
   async function toggleSplit(splitCount: SplitCount): Promise<void> {

@@ -22,7 +22,7 @@ interface Props {
   isSelected?: boolean;
 }
 
-/** Paper's Chip only draws: it is under 44 points tall and exposes no checked state. */
+/** Paper's Chip is presentational here: it is under 44 points tall and exposes no checked state. */
 export default function ChipButton({
   label,
   onPress,

@@ -7,7 +7,7 @@ let firstTap: NativeTouchEvent | undefined;
 
 /**
  * Records a press and returns whether it is the second tap of a double tap. The state is shared by
- * all controls, because the first tap often replaces the control under the finger with another.
+ * all controls, because the first tap often replaces the control at that point with another.
  * A press without coordinates, such as one from a screen reader, is never a second tap.
  */
 export function detectSecondTap(event: GestureResponderEvent | undefined): boolean {

@@ -28,8 +28,7 @@ export function useSubscription(onActivated?: () => void): Subscription {
   async function activatePremium(entitlement: Entitlement, message: string): Promise<void> {
     const result = await dispatch(cacheEntitlement, entitlement);
     if (!result.ok) {
-      const reassurance = 'Your purchase is safe: use Restore Purchases.';
-      return showError(`${result.error.message} ${reassurance}`);
+      return showError(`${result.error.message} Your purchase is safe: use Restore Purchases.`);
     }
     showToast({ message });
     onActivated?.();
