@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import MissingRecordView from '../../src/components/layout/MissingRecordView';
 import type { Gig } from '../../src/rules/records';
 import {
@@ -12,7 +12,7 @@ import {
   NOW,
 } from '../support/builders';
 import { failWrites } from '../support/failWrites';
-import { openTab, pressButton } from '../support/interactions';
+import { flushUpdates, openTab, pressButton } from '../support/interactions';
 import { openGigDetail, pressGigMenuItem } from '../support/openGigDetail';
 import { renderApp } from '../support/renderApp';
 
@@ -98,7 +98,9 @@ describe('footer', () => {
     await openGigDetail(
       buildAgreedWorkspace({ gigs: [buildGig({ status })], agreements: [agreement] }),
     );
-    await pressButton('View agreement');
+    // By label, because the button of the accepted pitch has the same text.
+    fireEvent.press(screen.getByLabelText('View agreement'));
+    await flushUpdates();
 
     expect(screen.getByText(agreement.scope)).toBeOnTheScreen();
   });
