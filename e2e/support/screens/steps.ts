@@ -1,5 +1,5 @@
 import { INDEX_KEY } from '../../../src/storage/keys';
-import { copyText, fillField, openTab, pressButton } from '../controls';
+import { copyText, fillField, getButton, openTab, pressButton } from '../controls';
 import { chooseImportFile } from '../flows';
 import type { Step } from './screenState';
 
@@ -32,6 +32,8 @@ export function searchGigs(query: string): Step {
 export function openGig(title: string): Step {
   return async (page) => {
     await searchGigs(title)(page);
+    // The cards move when the results render, and a press that spans the move is lost.
+    await getButton(page, 'Order: Best match').waitFor();
     await tapCard(title)(page);
   };
 }
