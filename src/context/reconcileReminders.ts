@@ -23,9 +23,11 @@ async function applyPlan(
   const changed = plan.filter((reminder) => !isScheduled(reminder, scheduled));
 
   // Cancelling first keeps the pending count within the iOS limit.
-  const cancelResults = await Promise.allSettled(obsolete.map(({ id }) => scheduler.cancel(id)));
+  const cancelResults = await Promise.allSettled(
+    obsolete.map(({ id }) => scheduler.cancelReminder(id)),
+  );
   const scheduleResults = await Promise.allSettled(
-    changed.map((reminder) => scheduler.schedule(reminder)),
+    changed.map((reminder) => scheduler.scheduleReminder(reminder)),
   );
   return [...cancelResults, ...scheduleResults].every(({ status }) => status === 'fulfilled');
 }

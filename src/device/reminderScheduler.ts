@@ -106,8 +106,8 @@ export function createReminderScheduler(): ReminderScheduler {
     getPermission,
     requestPermission,
     listScheduled,
-    schedule: scheduleReminder,
-    cancel: (reminderId) => Notifications.cancelScheduledNotificationAsync(reminderId),
+    scheduleReminder,
+    cancelReminder: (reminderId) => Notifications.cancelScheduledNotificationAsync(reminderId),
     subscribeToTaps,
   };
 }

@@ -6,10 +6,10 @@ export function createReminderScheduler(): ReminderScheduler {
     getPermission: async () => 'unavailable',
     requestPermission: async () => 'unavailable',
     listScheduled: async () => [],
-    schedule: async ({ id }) => {
+    scheduleReminder: async ({ id }) => {
       throw new Error(`Cannot schedule reminder "${id}": the permission is "unavailable".`);
     },
-    cancel: async () => {},
+    cancelReminder: async () => {},
     subscribeToTaps: () => () => {},
   };
 }

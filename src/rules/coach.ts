@@ -7,7 +7,7 @@ import { isOpenForPitches, isReplyOverdue } from './pitches/replyStatus';
 import { findAgreementInProgress, getGigPitches } from './queries';
 import type { Agreement, CoachDismissal, CurrencyCode, Gig, Id } from './records';
 import { createNotFoundFailure, createSuccess, type Rule } from './rule';
-import { countCharacters } from './validation';
+import { countCharacters } from './text';
 import type { Workspace } from './workspace';
 
 /** Persisted in `CoachDismissal.ruleId`, so renaming one shows its dismissed prompts again. */

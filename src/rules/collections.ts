@@ -46,3 +46,7 @@ export function compareStrings(first: string, second: string): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+export function collectIds(items: readonly { id: Id }[]): ReadonlySet<Id> {
+  return new Set(items.map(({ id }) => id));
+}

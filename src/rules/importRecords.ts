@@ -1,4 +1,5 @@
-import { collectIds, findIntegrityError } from './integrity';
+import { collectIds } from './collections';
+import { findIntegrityError } from './integrity';
 import { getNextSortIndex } from './profile/profileRules';
 import type { Id, PaymentLink } from './records';
 import { createFailure, createSuccess, type Rule } from './rule';

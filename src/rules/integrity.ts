@@ -1,15 +1,12 @@
 import { validateMilestoneCount } from './agreements/agreementValidation';
 import { compareAmounts, sumAmounts } from './amounts';
+import { collectIds } from './collections';
 import { validateAmount } from './money';
 import { isOpenForPitches } from './pitches/replyStatus';
 import { getAgreementMilestones, getGigAgreements, getGigPitches } from './queries';
 import type { Gig, Id } from './records';
-import { quoteText } from './validation';
+import { quoteText } from './text';
 import type { RecordCollections } from './workspace';
-
-export function collectIds(items: readonly { id: Id }[]): ReadonlySet<Id> {
-  return new Set(items.map(({ id }) => id));
-}
 
 function findDuplicateIdError(records: RecordCollections): string | undefined {
   const collectionsByLabel = {

@@ -1,4 +1,4 @@
-import { formatCount } from './plural';
+import { formatCount } from './englishText';
 import type {
   AgreementStatus,
   DurationUnit,

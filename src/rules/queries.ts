@@ -68,7 +68,7 @@ export function getAgreementMessages(
 }
 
 /** Returns the records that are deleted with the gig. The result is a new object on every call. */
-export function getGigRecords(workspace: Workspace, gigId: Id): GigRecords {
+function getGigRecords(workspace: Workspace, gigId: Id): GigRecords {
   const agreements = getGigAgreements(workspace, gigId);
   return {
     pitches: getGigPitches(workspace, gigId),

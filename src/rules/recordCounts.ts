@@ -1,4 +1,4 @@
-import { formatCount, formatList } from './plural';
+import { formatCount, formatList } from './englishText';
 
 /** The collections that users see, in display order. */
 const COLLECTION_NOUNS = [

@@ -4,7 +4,7 @@ import { getLocalDate } from './dates';
 import { CATEGORY_LABELS, formatDuration, formatLocation, PAYMENT_TERMS_LABELS } from './labels';
 import type { MoneyFormat } from './money';
 import { formatBudget, formatMoney } from './moneyFormat';
-import { formatCount } from './plural';
+import { formatCount } from './englishText';
 import type { Agreement, Gig, Milestone, Pitch } from './records';
 
 /** The type excludes `privateNote`, so no formatter can put it in shared text. */

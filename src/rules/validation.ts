@@ -1,22 +1,15 @@
 import { isCurrencyCode } from './currencies';
 import type { FieldErrors } from './forms/formResult';
 import { MAX_INPUT_LENGTH, type Bounds } from './limits';
-import { formatCount } from './plural';
+import { formatCount } from './englishText';
 import type { CurrencyCode } from './records';
+import { countCharacters, quoteText } from './text';
 
 interface ListLimits {
   /** The user-facing singular noun of one item, such as `tag`. */
   noun: string;
   itemLength: Bounds;
   itemCount: Bounds;
-}
-
-const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
-const MAX_QUOTED_LENGTH = 60;
-
-/** Counts Unicode code points, which is the unit of every text limit. */
-export function countCharacters(text: string): number {
-  return text.length - (text.match(SURROGATE_PAIRS)?.length ?? 0);
 }
 
 /** Returns a user-facing error. Surrounding whitespace does not count towards `bounds.min`. */
@@ -40,11 +33,6 @@ export function validateInputLength(text: string): string | undefined {
   return `Not pasted, because it is over ${MAX_INPUT_LENGTH} characters. Copy a shorter part.`;
 }
 
-/** Returns the first `characterCount` code points of `text`. */
-export function truncateText(text: string, characterCount: number): string {
-  return Array.from(text).slice(0, characterCount).join('');
-}
-
 export function validateInteger(value: number, bounds: Bounds): string | undefined {
   if (Number.isInteger(value) && value >= bounds.min && value <= bounds.max) return undefined;
   return `Enter a whole number from ${bounds.min} to ${bounds.max}.`;
@@ -52,12 +40,6 @@ export function validateInteger(value: number, bounds: Bounds): string | undefin
 
 export function validateCurrency(currency: CurrencyCode): string | undefined {
   return isCurrencyCode(currency) ? undefined : 'Choose a currency from the list.';
-}
-
-/** Quotes `text` for an error message, abbreviated to `MAX_QUOTED_LENGTH` code points. */
-export function quoteText(text: string): string {
-  if (countCharacters(text) <= MAX_QUOTED_LENGTH) return `“${text}”`;
-  return `“${truncateText(text, MAX_QUOTED_LENGTH)}…”`;
 }
 
 /** Returns a user-facing error that names the first invalid item, or the excess item count. */

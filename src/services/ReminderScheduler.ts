@@ -10,8 +10,8 @@ export interface ReminderScheduler {
   requestPermission(): Promise<ReminderPermission>;
   listScheduled(): Promise<readonly Reminder[]>;
   /** Replaces a scheduled reminder that has the same id. */
-  schedule(reminder: Reminder): Promise<void>;
-  cancel(reminderId: string): Promise<void>;
+  scheduleReminder(reminder: Reminder): Promise<void>;
+  cancelReminder(reminderId: string): Promise<void>;
   /**
    * Reports each notification tap once, including one that launched the app.
    * Returns the unsubscribe function.

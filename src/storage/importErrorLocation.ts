@@ -1,5 +1,5 @@
 import type { ExportedRecords } from '../rules/importRecords';
-import { quoteText } from '../rules/validation';
+import { quoteText } from '../rules/text';
 import { isJsonObject, type JsonObject } from './json';
 import type { ShapeError } from './schema';
 

@@ -8,7 +8,7 @@ test('schedules only missing reminders', async () => {
   const scheduler = createFakeReminderScheduler({ scheduled: [first] });
 
   expect(await reconcileReminders(scheduler, [{ ...first }, second])).toBe(true);
-  expect(scheduler.schedule.mock.calls).toEqual([[second]]);
+  expect(scheduler.scheduleReminder.mock.calls).toEqual([[second]]);
 });
 
 test('cancels only reminders that are not in the plan', async () => {
@@ -16,7 +16,7 @@ test('cancels only reminders that are not in the plan', async () => {
 
   await reconcileReminders(scheduler, [second]);
 
-  expect(scheduler.cancel.mock.calls).toEqual([['first']]);
+  expect(scheduler.cancelReminder.mock.calls).toEqual([['first']]);
 });
 
 test.each([{ title: 'Changed' }, { body: 'Changed' }, { triggerAt: '2027-02-01T09:00:00.000Z' }])(
@@ -32,7 +32,7 @@ test.each([{ title: 'Changed' }, { body: 'Changed' }, { triggerAt: '2027-02-01T0
 
 test('continues after a schedule error', async () => {
   const scheduler = createFakeReminderScheduler();
-  scheduler.schedule.mockRejectedValueOnce(new Error('Trigger is in the past'));
+  scheduler.scheduleReminder.mockRejectedValueOnce(new Error('Trigger is in the past'));
 
   expect(await reconcileReminders(scheduler, [first, second])).toBe(false);
   expect(scheduler.getScheduled()).toEqual([second]);
@@ -40,7 +40,7 @@ test('continues after a schedule error', async () => {
 
 test('continues after a cancel error', async () => {
   const scheduler = createFakeReminderScheduler({ scheduled: [first] });
-  scheduler.cancel.mockRejectedValueOnce(new Error('Service unavailable'));
+  scheduler.cancelReminder.mockRejectedValueOnce(new Error('Service unavailable'));
 
   expect(await reconcileReminders(scheduler, [second])).toBe(false);
   expect(scheduler.getScheduled()).toContain(second);

@@ -86,7 +86,7 @@ describe('permission', () => {
 
 describe('scheduling', () => {
   test('uses a date trigger', async () => {
-    await createReminderScheduler().schedule(reminder);
+    await createReminderScheduler().scheduleReminder(reminder);
     const [request] = notifications.scheduleNotificationAsync.mock.lastCall;
 
     expect(request.trigger).toEqual({
@@ -98,7 +98,7 @@ describe('scheduling', () => {
 
   test('lists a scheduled reminder without reading its trigger', async () => {
     const scheduler = createReminderScheduler();
-    await scheduler.schedule(reminder);
+    await scheduler.scheduleReminder(reminder);
     const [request] = notifications.scheduleNotificationAsync.mock.lastCall;
     notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
       { ...request, trigger: { type: 'timeInterval', seconds: 60 } },
@@ -116,7 +116,7 @@ describe('scheduling', () => {
   });
 
   test('cancels by reminder id', async () => {
-    await createReminderScheduler().cancel(reminder.id);
+    await createReminderScheduler().cancelReminder(reminder.id);
 
     expect(notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(reminder.id);
   });

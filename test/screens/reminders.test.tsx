@@ -57,11 +57,11 @@ describe('scheduling', () => {
     const reminders = await openDetail();
     await pressControl('checkbox', 'Done: First draft');
     await waitForReminderSync();
-    reminders.schedule.mockClear();
+    reminders.scheduleReminder.mockClear();
     await pressControl('checkbox', 'Done: First draft');
 
     expect(await listScheduledIds(reminders)).toEqual(ALL_IDS);
-    expect(reminders.schedule).toHaveBeenCalledTimes(1);
+    expect(reminders.scheduleReminder).toHaveBeenCalledTimes(1);
   });
 
   test('cancelling the agreement cancels all its reminders', async () => {
@@ -204,7 +204,7 @@ describe('the Due soon banner', () => {
     expect(screen.queryByText('Due soon')).toBeNull();
   });
 
-  test.each(['getPermission', 'listScheduled', 'schedule'])(
+  test.each(['getPermission', 'listScheduled', 'scheduleReminder'])(
     'shows when %s rejects',
     async (method) => {
       const reminders = {

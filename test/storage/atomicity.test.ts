@@ -29,7 +29,7 @@ async function runWithFaultAtEachWrite(createPhone, change, fault) {
 }
 
 function readAfterRestart(phone) {
-  phone.restart();
+  phone.restartProcess();
   return readStoredWorkspace(phone.storage);
 }
 

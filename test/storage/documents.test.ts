@@ -31,11 +31,11 @@ function renameGig(store, index) {
 
 describe.each(PHONES)('10,000 gigs on $platform', ({ createPhone }) => {
   const gigs = buildGigs(10_000);
-  const { storage, restart } = createPhone();
+  const { storage, restartProcess } = createPhone();
 
   beforeAll(async () => {
     await seedStore(storage, buildWorkspace({ gigs }));
-    restart();
+    restartProcess();
   });
 
   test('reopen in order with their briefs', async () => {

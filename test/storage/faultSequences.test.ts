@@ -27,7 +27,7 @@ test.each(PHONES)(
   '$platform: any sequence of faults leaves the last confirmed state or a later attempted one',
   async ({ createPhone }) => {
     const property = asyncProperty(STEPS, async (steps) => {
-      const { storage, disk, restart } = createPhone();
+      const { storage, disk, restartProcess } = createPhone();
       let store = await openStore(storage);
       let allowedStates = [store.getState()];
       for (const [index, step] of steps.entries()) {
@@ -37,10 +37,10 @@ test.each(PHONES)(
         const { ok } = await store.dispatch(patchWorkspace, patch);
         allowedStates = ok ? [attempted] : [...allowedStates, attempted];
         const nextAction = step.fault === 'crash' ? 'restart' : step.nextAction;
-        if (nextAction === 'restart') restart();
+        if (nextAction === 'restart') restartProcess();
         if (nextAction !== 'dispatch') store = await openStore(storage);
       }
-      restart();
+      restartProcess();
       expect(allowedStates).toContainEqual(await readStoredWorkspace(storage));
     });
     await assert(property, { seed: 1, numRuns: 150 });
@@ -48,12 +48,12 @@ test.each(PHONES)(
 );
 
 test('iOS: a failed index read during a save does not lose the index', async () => {
-  const { storage, disk, restart, evictCache } = createIosPhone();
+  const { storage, disk, restartProcess, evictCache } = createIosPhone();
   const store = await seedStore(storage, buildWorkspace());
   evictCache();
   disk.failNextRead(INDEX_KEY);
   await store.dispatch(patchWorkspace, { gigs: [buildGig()] });
   await storage.setItem('key that rewrites the manifest', '1');
-  restart();
+  restartProcess();
   expect(await readStoredWorkspace(storage)).toEqual(buildWorkspace({ gigs: [buildGig()] }));
 });

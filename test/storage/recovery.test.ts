@@ -64,8 +64,8 @@ test('a retry loads the data after a transient read error', async () => {
 });
 
 test('iOS: a retry after an index read error is not a fresh install', async () => {
-  const { store, disk, restart } = await seedPhone(createIosPhone());
-  restart();
+  const { store, disk, restartProcess } = await seedPhone(createIosPhone());
+  restartProcess();
   disk.failNextRead(INDEX_KEY);
   await store.load();
   expect(await store.load()).toEqual({

@@ -36,10 +36,10 @@ export function createFakeReminderScheduler({
       return currentPermission;
     }),
     listScheduled: jest.fn(async () => [...remindersById.values()]),
-    schedule: jest.fn(async (reminder: Reminder) => {
+    scheduleReminder: jest.fn(async (reminder: Reminder) => {
       remindersById.set(reminder.id, reminder);
     }),
-    cancel: jest.fn(async (reminderId: string) => {
+    cancelReminder: jest.fn(async (reminderId: string) => {
       remindersById.delete(reminderId);
     }),
     subscribeToTaps(listener) {

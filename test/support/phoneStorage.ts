@@ -64,7 +64,7 @@ export function createAndroidPhone() {
     removeItems: async (keys) => disk.deleteFiles(keys),
     runExclusive: (task) => task(),
   };
-  return { storage, disk, restart: disk.clearFaults };
+  return { storage, disk, restartProcess: disk.clearFaults };
 }
 
 /**
@@ -121,13 +121,13 @@ export function createIosPhone() {
     runExclusive: (task) => task(),
   };
 
-  function restart() {
+  function restartProcess() {
     disk.clearFaults();
     cache.clear();
     manifest = new Map(JSON.parse(disk.readFile('manifest') ?? '[]'));
   }
 
-  return { storage, disk, restart, evictCache: () => cache.clear() };
+  return { storage, disk, restartProcess, evictCache: () => cache.clear() };
 }
 
 export const PHONES = [

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatCount } from '../../rules/plural';
+import { formatCount } from '../../rules/englishText';
 import type { Milestone } from '../../rules/records';
 import ActionButton from '../ui/ActionButton';
 import Typography from '../ui/Typography';

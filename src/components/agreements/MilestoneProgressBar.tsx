@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../rules/plural';
+import { formatCount } from '../../rules/englishText';
 import type { Milestone } from '../../rules/records';
 import { colors, radii, spacing } from '../../theme/tokens';
 import Typography from '../ui/Typography';

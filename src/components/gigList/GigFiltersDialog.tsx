@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { BudgetFilterResult } from '../../rules/forms/budgetFilterForm';
 import { FILTER_FLAG_LABELS, FILTER_FLAGS, type FilterFlag } from '../../rules/gigs/gigFilters';
-import { formatCount } from '../../rules/plural';
+import { formatCount } from '../../rules/englishText';
 import type { CurrencyCode, GigFilters } from '../../rules/records';
 import { layout } from '../../theme/layout';
 import ModalDialog from '../dialogs/ModalDialog';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { hasFilters } from '../../rules/gigs/gigFilters';
 import type { GigFilters } from '../../rules/records';
-import { quoteText } from '../../rules/validation';
+import { quoteText } from '../../rules/text';
 import EmptyState from '../feedback/EmptyState';
 import ActionButton from '../ui/ActionButton';
 import type { GigResults } from './gigListTypes';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { hasFilters } from '../../rules/gigs/gigFilters';
-import { formatCount } from '../../rules/plural';
+import { formatCount } from '../../rules/englishText';
 import type { GigSortOrder } from '../../rules/records';
 import { layout } from '../../theme/layout';
 import ActionButton from '../ui/ActionButton';

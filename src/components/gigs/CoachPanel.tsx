@@ -8,7 +8,7 @@ import {
   type CoachRuleId,
   type CoachTarget,
 } from '../../rules/coach';
-import { formatCount } from '../../rules/plural';
+import { formatCount } from '../../rules/englishText';
 import { spacing } from '../../theme/tokens';
 import NoticeBanner from '../feedback/NoticeBanner';
 import DisclosureButton from '../ui/DisclosureButton';

@@ -7,7 +7,7 @@ import {
   type PitchSortOrder,
 } from '../../rules/pitches/pitchOrder';
 import { isOpenForPitches } from '../../rules/pitches/replyStatus';
-import { formatCount } from '../../rules/plural';
+import { formatCount } from '../../rules/englishText';
 import type { Gig, Pitch, Timestamp } from '../../rules/records';
 import { layout } from '../../theme/layout';
 import { sizes, spacing } from '../../theme/tokens';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { formatDateTime } from '../../rules/dateFormat';
 import { formatBudget, formatMoney } from '../../rules/moneyFormat';
 import { formatBudgetPosition } from '../../rules/pitches/budgetPosition';
-import { formatCount } from '../../rules/plural';
+import { formatCount } from '../../rules/englishText';
 import type { Gig, Pitch, Timestamp } from '../../rules/records';
 import { layout } from '../../theme/layout';
 import { useLocale } from '../LocaleContext';

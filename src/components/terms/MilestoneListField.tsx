@@ -10,7 +10,7 @@ import {
 } from '../../rules/forms/milestoneChanges';
 import { SPLIT_COUNTS, type SplitCount } from '../../rules/forms/milestoneSplit';
 import { formatAssignedAmount } from '../../rules/forms/termsGuidance';
-import { formatCount } from '../../rules/plural';
+import { formatCount } from '../../rules/englishText';
 import { layout } from '../../theme/layout';
 import { useDialogs } from '../dialogs/DialogContext';
 import FieldFrame from '../fields/FieldFrame';

@@ -1,6 +1,6 @@
 import type { HiddenMatchGroup } from '../../components/gigList/gigListTypes';
 import { hasFilters } from '../../rules/gigs/gigFilters';
-import { formatCount } from '../../rules/plural';
+import { formatCount } from '../../rules/englishText';
 import type { GigFilters } from '../../rules/records';
 import { EMPTY_FILTERS } from '../../search/filters';
 import type { GigSearchResult } from '../../search/gigSearch';

@@ -1,7 +1,7 @@
 import { useDialogs } from '../../components/dialogs/DialogContext';
 import { useDispatch, useWorkspace } from '../../context/WorkspaceContext';
 import { createGig, updateGig } from '../../rules/gigs/gigRules';
-import { formatCount } from '../../rules/plural';
+import { formatCount } from '../../rules/englishText';
 import { getGigPitches } from '../../rules/queries';
 import type { Gig, GigFields, Id } from '../../rules/records';
 import type { DispatchResult } from '../../storage/workspaceStore';

@@ -1,6 +1,6 @@
 import { formatShortDate, type RelativeDateFormat } from '../dateFormat';
 import { countDaysBetween, getLocalDate } from '../dates';
-import { formatCount } from '../plural';
+import { formatCount } from '../englishText';
 import type { CalendarDate } from '../records';
 
 export interface DueStatus {

@@ -1,6 +1,6 @@
 import type { MoneyFormat } from '../money';
 import { readPitchText, type PitchTextReading } from '../pitchText';
-import { formatList } from '../plural';
+import { formatList } from '../englishText';
 import { formatOptionalAmount } from './amountInput';
 import type { PitchFormValues } from './pitchForm';
 

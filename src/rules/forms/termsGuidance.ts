@@ -2,7 +2,7 @@ import { compareAmounts, subtractAmounts } from '../amounts';
 import { formatShortDate } from '../dateFormat';
 import { addDays, getLocalDate, isCalendarDate } from '../dates';
 import { formatMoney } from '../moneyFormat';
-import { formatCount } from '../plural';
+import { formatCount } from '../englishText';
 import type { Agreement, CalendarDate, Gig, Pitch, Timestamp } from '../records';
 import type { FieldErrors } from './formResult';
 import {

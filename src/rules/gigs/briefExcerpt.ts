@@ -1,4 +1,4 @@
-import { countCharacters, truncateText } from '../validation';
+import { countCharacters, truncateText } from '../text';
 
 const MAX_UNTRUNCATED_LENGTH = 240;
 const MAX_UNTRUNCATED_LINE_COUNT = 5;

@@ -3,7 +3,7 @@ import { formatAge, type RelativeDateFormat } from '../dateFormat';
 import type { MoneyFormat } from '../money';
 import { formatMoney } from '../moneyFormat';
 import { isOpenForPitches, needsMyReply } from '../pitches/replyStatus';
-import { formatCount } from '../plural';
+import { formatCount } from '../englishText';
 import type { Gig, Pitch, PitchDirection, Timestamp } from '../records';
 
 export interface PitchSummaryLine {

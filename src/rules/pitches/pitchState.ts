@@ -1,7 +1,7 @@
 import { formatAge, type RelativeDateFormat } from '../dateFormat';
 import { countDaysBetween, getLocalDate } from '../dates';
 import { PITCH_STATUS_LABELS } from '../labels';
-import { formatCount } from '../plural';
+import { formatCount } from '../englishText';
 import type { Gig, Pitch } from '../records';
 import { isOpenForPitches, isReplyOverdue } from './replyStatus';
 

@@ -1,6 +1,6 @@
 import { compareAmounts, getMedianAmount } from '../amounts';
 import { formatBudget, formatMoney } from '../moneyFormat';
-import { formatCount } from '../plural';
+import { formatCount } from '../englishText';
 import type { Amount, CurrencyCode, Gig } from '../records';
 import { getBudgetPosition } from './budgetPosition';
 
