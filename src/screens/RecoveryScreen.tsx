@@ -27,8 +27,12 @@ export default function RecoveryScreen({ cause, onReload }: Props): ReactNode {
 
   async function saveRawData(): Promise<void> {
     try {
-      const result = await services.files.saveFile(RAW_DATA_FILE_NAME, await store.readRawData());
-      if (result === 'saved') showToast({ message: 'Raw data saved' });
+      const { json, isComplete } = await store.readRawData();
+      if ((await services.files.saveFile(RAW_DATA_FILE_NAME, json)) === 'cancelled') return;
+      const message = isComplete
+        ? 'Raw data saved'
+        : 'Saved, but some data couldn’t be read and is missing from the file.';
+      showToast({ message, isError: !isComplete });
     } catch {
       showToast({ message: 'The file wasn’t saved. Try again.', isError: true });
     }

@@ -16,6 +16,13 @@ export type DispatchResult<Value> =
 /** `message` is the user-facing cause. */
 export type LoadResult = { ok: true } | { ok: false; message: string };
 
+interface RawData {
+  /** A JSON object with the raw value of every readable key of the app. */
+  json: string;
+  /** False when the read of at least one key failed. */
+  isComplete: boolean;
+}
+
 /** Methods do not use `this`. The asynchronous ones run one at a time, in call order. */
 export interface WorkspaceStore {
   /** Never writes. May be called again, to retry or after a `save_conflict`. */
@@ -27,8 +34,7 @@ export interface WorkspaceStore {
    * resolve as `save_failed` or `save_conflict`. Never writes unless the last load succeeded.
    */
   dispatch<Input, Value>(rule: Rule<Input, Value>, input: Input): Promise<DispatchResult<Value>>;
-  /** Returns a JSON object with the raw value of every readable key of the app. */
-  readRawData(): Promise<string>;
+  readRawData(): Promise<RawData>;
   /** Erases every key of the app, form drafts included, and publishes the empty workspace. */
   reset(): Promise<void>;
 }
@@ -91,9 +97,13 @@ export function createWorkspaceStore(
     return { ok: true, value: result.value, change: { before, after } };
   }
 
-  async function serializeRawData(): Promise<string> {
+  async function serializeRawData(): Promise<RawData> {
+    const keys = await listKeys(storage, APP_KEY_PREFIX);
     const entries = await readEntries(storage, APP_KEY_PREFIX);
-    return JSON.stringify(Object.fromEntries(entries), null, 2);
+    return {
+      json: JSON.stringify(Object.fromEntries(entries), null, 2),
+      isComplete: entries.size === keys.length,
+    };
   }
 
   async function eraseData(): Promise<void> {

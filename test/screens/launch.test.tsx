@@ -105,6 +105,14 @@ describe('recovery', () => {
     );
   });
 
+  test('warns when the saved raw data is incomplete', async () => {
+    const { services } = await renderCorruptApp();
+    jest.spyOn(services.storage, 'getItem').mockRejectedValueOnce(new Error('EIO'));
+    await pressButton('Save raw data to a file');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/missing from the file/);
+  });
+
   test('erases nothing when starting over is cancelled', async () => {
     const { entries } = await renderCorruptApp();
     const expectedEntries = new Map(entries);

@@ -79,7 +79,7 @@ test('readRawData returns every readable key of the app verbatim', async () => {
   disk.files.set(INDEX_KEY, '{"trunc').set('handsel:document:gigs:1', '[]').set('other-app', '1');
   disk.files.set('handsel:document:gigs:2', '[]');
   disk.failNextRead('handsel:document:gigs:1');
-  expect(JSON.parse(await createTestStore(storage).readRawData())).toEqual({
+  expect(JSON.parse((await createTestStore(storage).readRawData()).json)).toEqual({
     [INDEX_KEY]: '{"trunc',
     'handsel:document:gigs:2': '[]',
   });
