@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { MAX_NATIVE_INPUT_LENGTH } from '../../rules/limits';
 import { colors, radii, sizes, spacing, textVariants } from '../../theme/tokens';
 import ErrorText from '../feedback/ErrorText';
 import GlyphIcon from '../ui/GlyphIcon';
@@ -39,6 +40,7 @@ export default function GigSearchField({
           autoCorrect={false}
           enterKeyHint="search"
           value={value}
+          maxLength={MAX_NATIVE_INPUT_LENGTH}
           onChangeText={onChange}
           onFocus={onFocus}
           onBlur={onBlur}
