@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import FormScaffold from '../components/forms/FormScaffold';
 import GigFormFields from '../components/gigs/GigFormFields';
+import MissingRecordView from '../components/layout/MissingRecordView';
 import { useLocale } from '../components/LocaleContext';
 import { useProfile } from '../context/useProfile';
 import { useWorkspace } from '../context/WorkspaceContext';
@@ -48,6 +49,9 @@ export default function GigEditorScreen({
       },
     });
   }
+
+  if (gigId !== undefined && !gig)
+    return <MissingRecordView recordName="gig" onBack={closeScreen} />;
 
   const isDraft = !gig || gig.status === 'draft';
   return (

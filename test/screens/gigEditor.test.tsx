@@ -11,6 +11,7 @@ import {
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { delayWrites } from '../support/slowStorage';
+import { seedStore } from '../support/stores';
 
 async function openNewGig(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
@@ -91,6 +92,16 @@ describe('saving', () => {
     await flushUpdates(10_000);
 
     expect(await screen.findByRole('button', { name: /Shop sign/ })).toBeOnTheScreen();
+  });
+
+  test('says when another browser tab has deleted the gig', async () => {
+    const { services } = await renderApp({ workspace: buildWorkspace({ gigs: [buildGig()] }) });
+    await pressButton(/Logo for a corner café/);
+    await pressButton('Edit');
+    await seedStore(services.storage, buildWorkspace());
+    await pressButton('Save');
+
+    expect(screen.getByText('This gig is gone')).toBeOnTheScreen();
   });
 
   test('a failed save keeps the input and shows an error', async () => {
