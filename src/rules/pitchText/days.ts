@@ -72,7 +72,7 @@ const DELIVERY: ContextPattern = {
 };
 /** The nouns that make a compound such as "3-day" a delivery time, unlike "3-day conference". */
 const COMPOUND_NOUN =
-  /^(?:$|turnaround|delivery|timeline|job|project|build|sprint|programme|engagement)/;
+  /^(?:$|turnaround|delivery|lead time|timeline|job|project|build|sprint|programme|engagement)/;
 
 /** Durations that are not the time to deliver the whole job. */
 const EXCLUSIONS: Record<string, ContextPattern> = {

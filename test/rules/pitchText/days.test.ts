@@ -30,6 +30,7 @@ test.each([
   ['payment terms', 'Payment is due within 14 days'],
   ['a question', 'Is the event 2 days or just one?'],
   ['phases', "It's 2 weeks of design and 2 weeks of build"],
+  ['a lead time before the work', "There is a 3 week lead time, then it's 4 days to build"],
   ['alternatives', 'Basic is 3 days. Premium is 7 days.'],
   ['a list of alternatives', 'Delivery 7, 10 and 14 days respectively'],
   ['alternatives between slashes', 'Delivery in 7/10/14 days'],
