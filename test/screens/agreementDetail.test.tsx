@@ -17,6 +17,15 @@ function openDetail(overrides: Parameters<typeof buildAgreedWorkspace>[0] = {}) 
 }
 
 describe('terms', () => {
+  test('a long scope is collapsed until Show full scope is pressed', async () => {
+    const scope = 'One logo and two menu boards. '.repeat(20).trim();
+    await openDetail({ agreements: [buildAgreement({ scope })] });
+    expect(screen.queryByText(scope)).toBeNull();
+
+    await pressButton('Show full scope');
+    expect(screen.getByText(scope)).toBeVisible();
+  });
+
   test('upfront terms show both sums', async () => {
     await openDetail({
       agreements: [buildAgreement({ paymentTerms: 'upfront_pct', upfrontPct: 30 })],

@@ -8,6 +8,7 @@ import { formatPaymentTerms } from '../../rules/shareText';
 import { layout } from '../../theme/layout';
 import { colors, spacing } from '../../theme/tokens';
 import { useLocale } from '../LocaleContext';
+import CollapsibleText from '../ui/CollapsibleText';
 import SurfaceCard from '../ui/SurfaceCard';
 import Typography from '../ui/Typography';
 
@@ -30,9 +31,7 @@ export default function TermsCard({ agreement }: { agreement: Agreement }): Reac
     <SurfaceCard>
       <View style={layout.tightStack}>
         <Typography color="muted">Scope</Typography>
-        <Typography selectable variant="bodyLarge">
-          {agreement.scope}
-        </Typography>
+        <CollapsibleText variant="bodyLarge" text={agreement.scope} expandLabel="Show full scope" />
       </View>
       {listTerms(agreement, locale).map(({ label, text }) => (
         <View key={label} accessible style={[layout.spreadRow, styles.term]}>

@@ -11,7 +11,7 @@ import { useLocale } from '../LocaleContext';
 import ToneBadge from '../ui/ToneBadge';
 import TouchTarget from '../ui/TouchTarget';
 import Typography from '../ui/Typography';
-import BriefText from './BriefText';
+import CollapsibleText from '../ui/CollapsibleText';
 import GigStatusBadge from './GigStatusBadge';
 
 interface Props {
@@ -44,7 +44,7 @@ export default function GigSummary({ gig, now, onTagPress }: Props): ReactNode {
         </Typography>
       </View>
       <View>
-        {gig.brief !== '' && <BriefText brief={gig.brief} />}
+        {gig.brief !== '' && <CollapsibleText text={gig.brief} expandLabel="Show full brief" />}
         <View style={layout.wrapRow}>
           {gig.tags.map((tag) => (
             <TouchTarget

@@ -1,4 +1,4 @@
-import { countCharacters, truncateText } from '../text';
+import { countCharacters, truncateText } from './text';
 
 const MAX_UNTRUNCATED_LENGTH = 240;
 const MAX_UNTRUNCATED_LINE_COUNT = 5;
@@ -7,11 +7,11 @@ const EXCERPT_LINE_COUNT = 3;
 /** Bounded, so that text without spaces, such as Chinese, keeps most of its excerpt. */
 const TRAILING_PARTIAL_WORD = /\s\S{0,20}$/;
 
-/** Returns the start of a long `brief`, or undefined when it is short enough to show whole. */
-export function getBriefExcerpt(brief: string): string | undefined {
-  const lines = brief.split('\n');
+/** Returns the start of a long `text`, or undefined when it is short enough to show whole. */
+export function getExcerpt(text: string): string | undefined {
+  const lines = text.split('\n');
   if (
-    countCharacters(brief) <= MAX_UNTRUNCATED_LENGTH &&
+    countCharacters(text) <= MAX_UNTRUNCATED_LENGTH &&
     lines.length <= MAX_UNTRUNCATED_LINE_COUNT
   ) {
     return undefined;
