@@ -21,6 +21,19 @@ export const AGREEMENT_STATES: Record<string, ScreenState> = {
     steps: [OPEN_LIST],
     expectedText: 'No agreements yet',
   },
+  'agreements-due-soon': {
+    getLaunchOptions: (workspace) => {
+      const deadline = '2027-01-09';
+      return {
+        workspace: {
+          ...workspace,
+          agreements: workspace.agreements.map((agreement) => ({ ...agreement, deadline })),
+        },
+      };
+    },
+    steps: [OPEN_LIST],
+    expectedText: 'Due soon',
+  },
   'agreement-detail': { steps: OPEN_DETAIL, expectedText: 'Terms' },
   'agreement-detail-milestones': {
     steps: [...OPEN_DETAIL, scrollToHeading('Milestones')],

@@ -33,6 +33,15 @@ export const GIG_STATES: Record<string, ScreenState> = {
   },
   'gig-editor-new': { steps: [tapButton('New gig')], expectedText: 'Publish' },
   'gig-editor-filled': { steps: [OPEN_GIG, tapButton('Edit')], expectedText: 'Edit gig' },
+  'gig-editor-currency-dialog': {
+    steps: [
+      OPEN_GIG,
+      tapButton('Edit'),
+      (page) => page.getByRole('combobox', { name: 'Currency' }).selectOption('EUR'),
+      tapButton('Save'),
+    ],
+    expectedText: 'Change currency',
+  },
   'gig-editor-invalid': {
     steps: [tapButton('New gig'), typeText('Budget minimum', 'a lot'), tapButton('Publish')],
     expectedText: /^(Enter|Fill) /,
@@ -61,6 +70,10 @@ export const GIG_STATES: Record<string, ScreenState> = {
   'gig-detail-share-dialog': {
     steps: [...OPEN_MENU, tapButton('Share as text')],
     expectedText: 'Copy',
+  },
+  'gig-detail-archive-dialog': {
+    steps: [openGig('Spring catalogue'), tapButton('More actions'), tapButton('Archive')],
+    expectedText: 'Keep agreement',
   },
   'gig-detail-delete-dialog': {
     steps: [...OPEN_MENU, tapButton('Delete')],

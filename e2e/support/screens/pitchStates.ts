@@ -56,6 +56,10 @@ export const PITCH_STATES: Record<string, ScreenState> = {
     steps: [...FILL_SHEET, tapButton('Edit First draft')],
     expectedText: 'Remove',
   },
+  'terms-sheet-split-dialog': {
+    steps: [...FILL_SHEET, tapButton('Add milestone'), tapControl('checkbox', 'Split in 2')],
+    expectedText: /^Replace/,
+  },
   'terms-sheet-failed': {
     steps: [...FILL_SHEET, failStorageWrites, tapButton('Confirm')],
     expectedText: /^Not saved/,

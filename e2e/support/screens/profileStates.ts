@@ -1,3 +1,5 @@
+import { serializeExport } from '../../../src/storage/exportFile';
+import { buildAgreedWorkspace, NOW } from '../../../test/support/builders';
 import { getEmptyWorkspaceOptions, getFreePlanOptions } from './launchOptions';
 import type { ScreenState } from './screenState';
 import {
@@ -20,6 +22,10 @@ export const PROFILE_STATES: Record<string, ScreenState> = {
     getLaunchOptions: getEmptyWorkspaceOptions,
     steps: [OPEN_PROFILE],
     expectedText: /^No payment links yet/,
+  },
+  'profile-import-dialog': {
+    steps: [OPEN_PROFILE, importFile(serializeExport(buildAgreedWorkspace(), NOW))],
+    expectedText: 'Import this file?',
   },
   'profile-import-failed': {
     steps: [OPEN_PROFILE, importFile('{'), scrollToHeading('Your data')],
