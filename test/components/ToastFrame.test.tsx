@@ -1,5 +1,5 @@
-import { render, screen } from '@testing-library/react-native';
-import { Platform, StyleSheet } from 'react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { Dimensions, Platform, StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import ToastFrame from '../../src/components/feedback/ToastFrame';
 
@@ -20,4 +20,13 @@ test.each(['paddingTop', 'paddingBottom'])('adds the inset to %s, only on Androi
 
 test('passes touches on its padding to the screen beneath', () => {
   expect(renderFrameStyle(0).pointerEvents).toBe('box-none');
+});
+
+test.each([
+  [1, 88],
+  [2, 176],
+])('at font scale %d, sits %d points above the bottom', (fontScale, expectedPadding) => {
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
+
+  expect(renderFrameStyle(0).paddingBottom).toBe(expectedPadding);
 });

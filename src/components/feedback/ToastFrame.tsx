@@ -14,13 +14,15 @@ const BOTTOM_OFFSET = 88;
  */
 export default function ToastFrame({ children }: { children: ReactNode }): ReactNode {
   const safeAreaInsets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  // Large text makes the footer buttons taller and stacks them.
+  const bottomOffset = BOTTOM_OFFSET * Math.max(1, fontScale);
   // The library applies insets with React Native's SafeAreaView, which has no effect on Android.
   const insets = Platform.OS === 'android' ? safeAreaInsets : { top: 0, bottom: 0 };
   const frameStyle = {
     maxWidth: Math.min(width, sizes.contentMaxWidth),
     paddingTop: TOP_OFFSET + insets.top,
-    paddingBottom: BOTTOM_OFFSET + insets.bottom,
+    paddingBottom: bottomOffset + insets.bottom,
   };
   return (
     <View style={[styles.frame, frameStyle, Platform.OS === 'web' && styles.webFrame]}>
