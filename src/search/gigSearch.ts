@@ -29,7 +29,7 @@ export interface GigSearchResult extends FilterCounts {
 
 export interface GigSearch {
   /** The result depends only on `request`. The retained state is a cache. */
-  search: (request: GigSearchRequest) => GigSearchResult;
+  searchGigs: (request: GigSearchRequest) => GigSearchResult;
 }
 
 /** Close matches have their own matcher, so that both narrow their previous matches. */
@@ -85,7 +85,13 @@ export function createGigSearch(): GigSearch {
     return matches.length > 0 ? { matches, terms: closeTerms, isCloseMatch: true } : exact;
   }
 
-  function search({ workspace, query, filters, order, now }: GigSearchRequest): GigSearchResult {
+  function searchGigs({
+    workspace,
+    query,
+    filters,
+    order,
+    now,
+  }: GigSearchRequest): GigSearchResult {
     const matchers = getMatchers(workspace, order === 'best_match' ? 'active_first' : order);
     const { matches, terms, isCloseMatch } = matchQuery(query, matchers);
     const { listedMatches, counts } = filterMatches(matches, filters, now);
@@ -93,5 +99,5 @@ export function createGigSearch(): GigSearch {
     return { gigs: orderedMatches.map((match) => match.entry.gig), isCloseMatch, terms, ...counts };
   }
 
-  return { search };
+  return { searchGigs };
 }

@@ -18,8 +18,8 @@ function getNormalizedTitles() {
 }
 
 function createInitializedSearch() {
-  const { search } = createGigSearch();
-  search(buildRequest(workspace, { query: 'log' }));
+  const { searchGigs } = createGigSearch();
+  searchGigs(buildRequest(workspace, { query: 'log' }));
   jest.clearAllMocks();
   return search;
 }
@@ -27,34 +27,34 @@ function createInitializedSearch() {
 beforeEach(() => jest.clearAllMocks());
 
 test('an empty query normalizes nothing', () => {
-  createGigSearch().search(buildRequest(workspace));
+  createGigSearch().searchGigs(buildRequest(workspace));
   expect(normalizeSpy).not.toHaveBeenCalled();
 });
 
 test('editing a gig normalizes only that gig', () => {
   const search = createInitializedSearch();
   const gigs = [first, { ...second, title: 'Gig edited' }];
-  search(buildRequest({ ...workspace, gigs }, { query: 'log' }));
+  searchGigs(buildRequest({ ...workspace, gigs }, { query: 'log' }));
   expect(getNormalizedTitles()).toEqual(['Gig edited']);
 });
 
 test('adding a pitch normalizes only its gig', () => {
   const search = createInitializedSearch();
   const pitches = [...workspace.pitches, buildPitch({ id: 'new', gigId: 'second' })];
-  search(buildRequest({ ...workspace, pitches }, { query: 'log' }));
+  searchGigs(buildRequest({ ...workspace, pitches }, { query: 'log' }));
   expect(getNormalizedTitles()).toEqual(['Gig two']);
 });
 
 test('changing the query, the filters or the time does not sort again', () => {
   const search = createInitializedSearch();
   const filters = { ...EMPTY_FILTERS, remoteOnly: true };
-  search(buildRequest(workspace, { query: 'gig', filters, now: '2027-01-08T12:01:00.000Z' }));
+  searchGigs(buildRequest(workspace, { query: 'gig', filters, now: '2027-01-08T12:01:00.000Z' }));
   expect(sortSpy).not.toHaveBeenCalled();
 });
 
 test('needsMyReply uses the time of each request', () => {
-  const { search } = createGigSearch();
+  const { searchGigs } = createGigSearch();
   const request = buildRequest(workspace, { filters: { ...EMPTY_FILTERS, needsMyReply: true } });
-  expect(search(request).gigs).toEqual([]);
-  expect(search({ ...request, now: '2027-01-10T12:01:00.000Z' }).gigs).toEqual([first]);
+  expect(searchGigs(request).gigs).toEqual([]);
+  expect(searchGigs({ ...request, now: '2027-01-10T12:01:00.000Z' }).gigs).toEqual([first]);
 });

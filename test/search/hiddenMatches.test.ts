@@ -7,7 +7,7 @@ import { buildGigListWorkspace, TITLES } from '../support/gigListWorkspace';
 
 function searchGigs(query: string, filters: GigFilters) {
   const workspace = buildGigListWorkspace();
-  return createGigSearch().search({ workspace, query, filters, order: 'best_match', now: NOW });
+  return createGigSearch().searchGigs({ workspace, query, filters, order: 'best_match', now: NOW });
 }
 
 function getGroups(query: string, patch: Partial<GigFilters>) {

@@ -93,12 +93,12 @@ test('equals the reference over random edits, typing and deleting', () => {
     maxLength: 6,
   });
   const property = fc.property(initialGigs, fc.array(action, { minLength: 8 }), (gigs, steps) => {
-    const { search } = createGigSearch();
+    const { searchGigs } = createGigSearch();
     const states = [{ workspace: buildWorkspace({ gigs }), query: '' }];
     for (const step of steps) states.push(...applyAction(states.at(-1), step));
 
     for (const { workspace, query } of states) {
-      const result = search(buildRequest(workspace, { query }));
+      const result = searchGigs(buildRequest(workspace, { query }));
       const ids = result.gigs.map((record) => record.id);
       expect({ query, ids, isCloseMatch: result.isCloseMatch }).toEqual({
         query,

@@ -24,6 +24,6 @@ export function buildGigs(gigsById: Record<string, Partial<Gig>>) {
 }
 
 export function runSearch(records: Partial<Workspace>, request: Partial<GigSearchRequest> = {}) {
-  const result = createGigSearch().search(buildRequest(buildWorkspace(records), request));
+  const result = createGigSearch().searchGigs(buildRequest(buildWorkspace(records), request));
   return { ...result, ids: result.gigs.map((gig) => gig.id) };
 }

@@ -26,7 +26,7 @@ export function useGigResults(latestCriteria: GigCriteria): GigResults {
   const queryError = validateText(criteria.query, LIMITS.searchQuery);
   const query = queryError === undefined ? criteria.query : '';
   const result = useMemo(
-    () => gigSearch.search({ ...criteria, query, workspace, now }),
+    () => gigSearch.searchGigs({ ...criteria, query, workspace, now }),
     [gigSearch, criteria, query, workspace, now],
   );
 
