@@ -21,7 +21,7 @@ function createInitializedSearch() {
   const { searchGigs } = createGigSearch();
   searchGigs(buildRequest(workspace, { query: 'log' }));
   jest.clearAllMocks();
-  return search;
+  return searchGigs;
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -32,21 +32,21 @@ test('an empty query normalizes nothing', () => {
 });
 
 test('editing a gig normalizes only that gig', () => {
-  const search = createInitializedSearch();
+  const searchGigs = createInitializedSearch();
   const gigs = [first, { ...second, title: 'Gig edited' }];
   searchGigs(buildRequest({ ...workspace, gigs }, { query: 'log' }));
   expect(getNormalizedTitles()).toEqual(['Gig edited']);
 });
 
 test('adding a pitch normalizes only its gig', () => {
-  const search = createInitializedSearch();
+  const searchGigs = createInitializedSearch();
   const pitches = [...workspace.pitches, buildPitch({ id: 'new', gigId: 'second' })];
   searchGigs(buildRequest({ ...workspace, pitches }, { query: 'log' }));
   expect(getNormalizedTitles()).toEqual(['Gig two']);
 });
 
 test('changing the query, the filters or the time does not sort again', () => {
-  const search = createInitializedSearch();
+  const searchGigs = createInitializedSearch();
   const filters = { ...EMPTY_FILTERS, remoteOnly: true };
   searchGigs(buildRequest(workspace, { query: 'gig', filters, now: '2027-01-08T12:01:00.000Z' }));
   expect(sortSpy).not.toHaveBeenCalled();
