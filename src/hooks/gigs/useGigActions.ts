@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useDialogs } from '../../components/dialogs/DialogContext';
 import type { GigActions } from '../../components/gigs/gigActions';
 import { useLocale } from '../../components/LocaleContext';
@@ -11,6 +10,7 @@ import type { Id } from '../../rules/records';
 import type { Rule } from '../../rules/rule';
 import { formatGigText } from '../../rules/shareText';
 import { useActions } from '../useActions';
+import { useExclusiveTask } from '../useExclusiveTask';
 import { useTextSharing } from '../useTextSharing';
 import { useWorkspaceNavigation } from '../useWorkspaceNavigation';
 import { useOpenGigAgreement } from './useOpenGigAgreement';
@@ -29,12 +29,10 @@ export function useGigActions(gigId: Id, onBeforeDelete: () => void): GigActions
   const { requestConfirmation } = useDialogs();
   const { openShareDialog } = useTextSharing();
   const openGigAgreement = useOpenGigAgreement();
-  const [isSaving, setIsSaving] = useState(false);
+  const { pendingTask, runTask } = useExclusiveTask<'status_change'>();
 
-  async function changeStatus(rule: Rule<{ gigId: Id }>, message: string): Promise<void> {
-    setIsSaving(true);
-    await runAction(rule, { gigId }, { message });
-    setIsSaving(false);
+  function changeStatus(rule: Rule<{ gigId: Id }>, message: string): Promise<void> {
+    return runTask('status_change', () => runAction(rule, { gigId }, { message }));
   }
 
   function openDuplicate(duplicateId: Id): void {
@@ -96,5 +94,5 @@ export function useGigActions(gigId: Id, onBeforeDelete: () => void): GigActions
     openAgreement: () => openGigAgreement(gigId),
     searchTag: (tag) => navigation.popTo('Tabs', { screen: 'Gigs', params: { tag } }),
   };
-  return { gigActions, isSaving };
+  return { gigActions, isSaving: pendingTask !== null };
 }

@@ -1,3 +1,5 @@
+import { getFirstError } from '../validation';
+
 /** User-facing error messages by field name. A valid field has no key. */
 export type FieldErrors<Fields> = Partial<Record<keyof Fields, string>>;
 
@@ -10,6 +12,6 @@ export function createFormResult<Values, Output>(
   value: Output,
   errors: FieldErrors<Values>,
 ): FormResult<Values, Output> {
-  const isValid = Object.values(errors).every((message) => message === undefined);
+  const isValid = getFirstError(errors) === undefined;
   return isValid ? { ok: true, value } : { ok: false, errors };
 }
