@@ -1,4 +1,5 @@
 import { compareAmounts, subtractAmounts } from '../amounts';
+import { memoizeByIdentity } from '../collections';
 import { formatShortDate } from '../dateFormat';
 import { addDays, getLocalDate, isCalendarDate } from '../dates';
 import { formatMoney } from '../moneyFormat';
@@ -60,16 +61,20 @@ export function formatAcceptanceSummary(
 }
 
 /** Returns the note of the latest agreement, then the common methods that differ from it. */
-export function getPaymentMethodSuggestions(agreements: readonly Agreement[]): readonly string[] {
-  if (agreements.length === 0) return COMMON_PAYMENT_METHODS;
-  const { paymentMethodNote: latestNote } = agreements.reduce((latest, agreement) =>
-    agreement.confirmedAt >= latest.confirmedAt ? agreement : latest,
-  );
-  return [
-    latestNote,
-    ...COMMON_PAYMENT_METHODS.filter((method) => method.toLowerCase() !== latestNote.toLowerCase()),
-  ];
-}
+export const getPaymentMethodSuggestions = memoizeByIdentity(
+  (agreements: readonly Agreement[]): readonly string[] => {
+    if (agreements.length === 0) return COMMON_PAYMENT_METHODS;
+    const { paymentMethodNote: latestNote } = agreements.reduce((latest, agreement) =>
+      agreement.confirmedAt >= latest.confirmedAt ? agreement : latest,
+    );
+    return [
+      latestNote,
+      ...COMMON_PAYMENT_METHODS.filter(
+        (method) => method.toLowerCase() !== latestNote.toLowerCase(),
+      ),
+    ];
+  },
+);
 
 export function getDeadlineSuggestion(
   proposedDays: number,
