@@ -30,8 +30,9 @@ export interface Form<Values, Output> extends FormFields<Values>, FormStatus {
   result: FormResult<Values, Output>;
   focusField: (name: keyof Values) => void;
   /**
-   * Focuses the first invalid field, or saves. Calls during a save are ignored, and so are calls
-   * after a successful one until `reset`, so a double tap creates one record.
+   * Focuses the first invalid field, or saves. The form is locked during a save, and after a
+   * successful one until `reset`. A locked form ignores input and further calls, so it never shows
+   * text that it will not save, and a double tap creates one record.
    */
   submit: <Value>(options: SubmitOptions<Output, Value>) => Promise<void>;
 }
@@ -59,6 +60,11 @@ export function useForm<Values extends object, Output>({
     fieldHandles.get(name)?.focus();
   }
 
+  // Inputs stay editable while locked, because `editable={false}` closes the keyboard on Android.
+  function setValuesUnlessLocked(patch: Partial<Values>): void {
+    if (!isLockedRef.current) setValues(patch);
+  }
+
   function bindField<Name extends keyof Values>(
     name: Name,
     nextName?: keyof Values,
@@ -70,7 +76,7 @@ export function useForm<Values extends object, Output>({
       onChange: (value) => {
         const patch: Partial<Values> = {};
         patch[name] = value;
-        setValues(patch);
+        setValuesUnlessLocked(patch);
       },
       onBlur: () => {
         if (name in changes) setTouchedNames((names) => new Set(names).add(name));
@@ -118,7 +124,7 @@ export function useForm<Values extends object, Output>({
     isSubmitting,
     submitError,
     isDraftRestored,
-    setValues,
+    setValues: setValuesUnlessLocked,
     bindField,
     focusField,
     submit: submitForm,

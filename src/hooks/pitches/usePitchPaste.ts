@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useShowToast } from '../../components/feedback/ToastContext';
-import type { FormFields } from '../../components/forms/formTypes';
+import type { FormFields, FormStatus } from '../../components/forms/formTypes';
 import { useLatestCallback } from '../../components/useLatestCallback';
 import { useServices } from '../../context/WorkspaceContext';
 import type { PitchFormValues } from '../../rules/forms/pitchForm';
@@ -24,7 +24,7 @@ interface PitchPasting {
 
 /** Fills the pitch form from the clipboard, or from text pasted into the message field. */
 export function usePitchPaste(
-  { values, setValues }: FormFields<PitchFormValues>,
+  { values, setValues, isSubmitting }: FormFields<PitchFormValues> & FormStatus,
   format: MoneyFormat,
 ): PitchPasting {
   const { clipboard } = useServices();
@@ -33,6 +33,7 @@ export function usePitchPaste(
   if (paste && values.message === '') setPaste(undefined);
 
   function fillFromMessage(message: string): void {
+    if (isSubmitting) return;
     const nextPaste = createPitchPaste(message, values, paste, format);
     setValues({ ...nextPaste.patch, message });
     setPaste(nextPaste);
