@@ -14,6 +14,17 @@ test('saveSearch requires a name', () => {
   ).toBe('invalid_input');
 });
 
+test.each(['Café logos', 'CAFÉ LOGOS', 'Cafe\u0301 logos'])(
+  'saveSearch rejects "%s" as a duplicate name',
+  (name) => {
+    const savedSearches = [{ ...SAVED_SEARCH_FIELDS, id: 'search-1', name: 'Café logos' }];
+    const fields = { ...SAVED_SEARCH_FIELDS, name };
+    expect(getRuleError(saveSearch, buildWorkspace({ savedSearches }), fields).message).toBe(
+      'You already have a search with this name. Choose another.',
+    );
+  },
+);
+
 test('deleteSavedSearch removes the search', () => {
   const workspace = buildWorkspace({ savedSearches: [{ ...SAVED_SEARCH_FIELDS, id: 'search-1' }] });
   expect(applyRule(deleteSavedSearch, workspace, { searchId: 'search-1' }).savedSearches).toEqual(

@@ -29,9 +29,6 @@ export function useSavedSearches(): SavedSearches {
   }
 
   async function addSearch(fields: SavedSearchFields): Promise<string | undefined> {
-    if (savedSearches.some(({ name }) => name.toLowerCase() === fields.name.toLowerCase())) {
-      return 'You already have a search with this name. Choose another.';
-    }
     const result = await dispatch(saveSearch, fields);
     if (!result.ok) return result.error.message;
     showToast({ message: 'Search saved' });

@@ -12,8 +12,9 @@ const SEPARATOR = /[,;|•\n\r\t，、；،]|\s·/;
 const HASHTAG_BOUNDARY = /\s[#＃]/g;
 const LEADING_MARKER = /^(?:[#＃]|(?:[-*·]|\d{1,2}[.)])\s)\s*/;
 
-function getComparisonKey(item: string): string {
-  return item.normalize('NFC').toLowerCase();
+/** Two names are duplicates when their keys are equal. */
+export function getComparisonKey(name: string): string {
+  return name.normalize('NFC').toLowerCase();
 }
 
 function normalizeItem(text: string): string {
