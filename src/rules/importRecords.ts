@@ -1,7 +1,7 @@
 import { collectIds } from './collections';
 import { findIntegrityError } from './integrity';
-import { getNextSortIndex } from './profile/profileRules';
-import type { Id, PaymentLink } from './records';
+import { appendLinks } from './profile/linkOrder';
+import type { Id } from './records';
 import { createFailure, createSuccess, type Rule } from './rule';
 import type { RecordCollections, Workspace } from './workspace';
 
@@ -37,7 +37,7 @@ export const importRecords: Rule<ExportedRecords> = (workspace, records) => {
   const merged: Workspace = {
     ...workspace,
     profile: selectProfile(workspace, records),
-    paymentLinks: appendRecords(workspace.paymentLinks, newRecords.paymentLinks),
+    paymentLinks: appendLinks(workspace.paymentLinks, newRecords.paymentLinks),
     gigs: appendRecords(workspace.gigs, newRecords.gigs),
     pitches: appendRecords(workspace.pitches, newRecords.pitches),
     agreements: appendRecords(workspace.agreements, newRecords.agreements),
@@ -64,7 +64,7 @@ function selectNewRecords(workspace: Workspace, records: ExportedRecords): Recor
   const agreements = records.agreements.filter(({ gigId }) => gigIds.has(gigId));
   const agreementIds = collectIds(agreements);
   return {
-    paymentLinks: selectNewLinks(records.paymentLinks, workspace.paymentLinks),
+    paymentLinks: omitExisting(records.paymentLinks, workspace.paymentLinks),
     gigs,
     pitches: records.pitches.filter(({ gigId }) => gigIds.has(gigId)),
     agreements,
@@ -73,18 +73,6 @@ function selectNewRecords(workspace: Workspace, records: ExportedRecords): Recor
     coachDismissals: records.coachDismissals.filter(({ gigId }) => gigIds.has(gigId)),
     savedSearches: omitExisting(records.savedSearches, workspace.savedSearches),
   };
-}
-
-/** The new links keep their relative order and sort after `existingLinks`. */
-function selectNewLinks(
-  links: readonly PaymentLink[],
-  existingLinks: readonly PaymentLink[],
-): PaymentLink[] {
-  const offset = getNextSortIndex(existingLinks);
-  return omitExisting(links, existingLinks).map((link) => ({
-    ...link,
-    sortIndex: link.sortIndex + offset,
-  }));
 }
 
 function omitExisting<Item extends { id: Id }>(

@@ -43,10 +43,10 @@ describe('payment links', () => {
   const workspace = buildWorkspace({ paymentLinks: [buildPaymentLink({ sortIndex: 4 })] });
 
   test('a new link sorts last', () => {
-    expect(applyRule(savePaymentLink, workspace, { fields }).paymentLinks[1]).toMatchObject({
-      ...fields,
-      sortIndex: 5,
-    });
+    expect(applyRule(savePaymentLink, workspace, { fields }).paymentLinks).toMatchObject([
+      { id: 'link-1', sortIndex: 0 },
+      { ...fields, sortIndex: 1 },
+    ]);
   });
 
   test('the URL is trimmed and keeps its case', () => {

@@ -49,8 +49,8 @@ describe('importRecords', () => {
   test('adds links by id, after the existing ones', () => {
     const link = buildPaymentLink({ id: records.paymentLinks[0].id, label: 'Mine', sortIndex: 4 });
     expect(importFixture({ paymentLinks: [link] }).workspace.paymentLinks).toEqual([
-      link,
-      { ...records.paymentLinks[1], sortIndex: 6 },
+      { ...link, sortIndex: 0 },
+      { ...records.paymentLinks[1], sortIndex: 1 },
     ]);
   });
 

@@ -1,4 +1,5 @@
 import { useRuntime, useWorkspace } from '../../context/WorkspaceContext';
+import { sortLinks } from '../../rules/profile/linkOrder';
 import { deletePaymentLink } from '../../rules/profile/profileRules';
 import type { Id, PaymentLink } from '../../rules/records';
 import type { FormDraftKey } from '../../storage/formDraftStore';
@@ -28,8 +29,5 @@ export function usePaymentLinks(): PaymentLinks {
     );
   }
 
-  return {
-    links: [...links].sort((first, second) => first.sortIndex - second.sortIndex),
-    deleteLink,
-  };
+  return { links: sortLinks(links), deleteLink };
 }

@@ -1,8 +1,9 @@
 import { findById } from '../collections';
-import type { Id, PaymentLink, PaymentLinkFields, Preferences, ProfileFields } from '../records';
+import type { Id, PaymentLinkFields, Preferences, ProfileFields } from '../records';
 import { createFailure, createNotFoundFailure, createSuccess, type Rule } from '../rule';
 import { patchById, patchItem, removeById } from '../updates';
 import { getFirstError } from '../validation';
+import { appendLinks } from './linkOrder';
 import { validatePaymentLink, validateProfile } from './profileValidation';
 
 type OnboardingFields = Pick<ProfileFields, 'displayName' | 'currency'> & Partial<ProfileFields>;
@@ -22,10 +23,6 @@ export const updateProfile: Rule<ProfileFields> = (workspace, fields) => {
   return createSuccess({ ...workspace, profile: patchItem(workspace.profile, fields) });
 };
 
-export function getNextSortIndex(links: readonly PaymentLink[]): number {
-  return links.reduce((next, { sortIndex }) => Math.max(next, sortIndex + 1), 0);
-}
-
 /** Updates the link with `linkId`, or appends a new link when `linkId` is omitted. */
 export const savePaymentLink: Rule<{ linkId?: Id; fields: PaymentLinkFields }> = (
   workspace,
@@ -37,10 +34,7 @@ export const savePaymentLink: Rule<{ linkId?: Id; fields: PaymentLinkFields }> =
   if (inputError) return createFailure('invalid_input', inputError);
   const links = workspace.paymentLinks;
   if (input.linkId === undefined) {
-    const paymentLinks = [
-      ...links,
-      { ...fields, id: createId(), sortIndex: getNextSortIndex(links) },
-    ];
+    const paymentLinks = appendLinks(links, [{ ...fields, id: createId(), sortIndex: 0 }]);
     return createSuccess({ ...workspace, paymentLinks });
   }
   if (!findById(links, input.linkId)) return createNotFoundFailure('payment link');
