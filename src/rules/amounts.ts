@@ -3,9 +3,11 @@ import { BigNumber } from 'bignumber.js';
 import { getMinorUnits } from './currencies';
 import type { Amount, CurrencyCode } from './records';
 
+const NORMALIZED_AMOUNT = /^(?:0|[1-9]\d*)(?:\.\d*[1-9])?$/;
+
 /** Removes the leading and trailing zeros of `decimal`, which must be a valid decimal string. */
 export function normalizeAmount(decimal: string): Amount {
-  return new BigNumber(decimal).toFixed();
+  return NORMALIZED_AMOUNT.test(decimal) ? decimal : new BigNumber(decimal).toFixed();
 }
 
 /** Returns -1, 0 or 1. The result is exact. */

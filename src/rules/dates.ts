@@ -3,8 +3,10 @@ import moment from 'moment';
 import type { CalendarDate, Timestamp } from './records';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
-const TIMESTAMP = /^\d{4}-(?:0[1-9]|1[0-2])-(\d\d)T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
-const MIN_DAYS_IN_MONTH = 28;
+/** Days 1 to 28 exist in every month, so a match is valid without being parsed. */
+const TIMESTAMP_UP_TO_DAY_28 =
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+const FOUR_DIGIT_YEAR = /^\d{4}-/;
 
 export function isCalendarDate(text: string): boolean {
   return isTimestamp(`${text}T00:00:00.000Z`);
@@ -12,11 +14,9 @@ export function isCalendarDate(text: string): boolean {
 
 /** Accepts only the output of `toISOString` with a four-digit year, which sorts as a string. */
 export function isTimestamp(text: string): boolean {
-  const day = Number(TIMESTAMP.exec(text)?.[1] ?? 0);
-  // Parsing and formatting every timestamp would take half the time of an import.
-  if (day <= MIN_DAYS_IN_MONTH) return day > 0;
+  if (TIMESTAMP_UP_TO_DAY_28.test(text)) return true;
   // `toJSON` equals `toISOString` but returns null for an invalid date instead of throwing.
-  return new Date(text).toJSON() === text;
+  return FOUR_DIGIT_YEAR.test(text) && new Date(text).toJSON() === text;
 }
 
 /** Returns the date of `timestamp` in the time zone of the device. */

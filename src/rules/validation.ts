@@ -18,6 +18,8 @@ export function validateText(
   bounds: Bounds,
   requiredMessage = 'Fill this in.',
 ): string | undefined {
+  // A character is one or two code units, so only text near a bound has to be counted.
+  if (text.length <= bounds.max && text.trim().length >= 2 * bounds.min) return undefined;
   const excessCount = countCharacters(text) - bounds.max;
   if (excessCount > 0) {
     return `${formatCount(excessCount, 'character')} too long. The limit is ${bounds.max}.`;
@@ -59,8 +61,11 @@ export function validateTextList(
 
 /** Drops the undefined entries of `errors`, so that a valid field has no key. */
 export function collectErrors<Fields>(errors: FieldErrors<Fields>): FieldErrors<Fields> {
-  const entries = Object.entries(errors).filter(([, message]) => message !== undefined);
-  return Object.fromEntries(entries) as FieldErrors<Fields>;
+  const definedErrors: FieldErrors<Fields> = {};
+  for (const field in errors) {
+    if (errors[field] !== undefined) definedErrors[field] = errors[field];
+  }
+  return definedErrors;
 }
 
 export function getFirstError(errors: Partial<Record<string, string>>): string | undefined {

@@ -7,6 +7,8 @@ import { isJsonObject, type JsonObject } from './json';
 import type { Schema, StringFormat } from './schema';
 import { RECORD_SCHEMAS } from './workspaceSchema';
 
+type RecordSchema = Extract<Schema, { fields: unknown }>;
+
 const DECIMAL = /^\d+(?:\.\d+)?$/;
 const TIME_WITH_OFFSET = /[T ]\d.*(?:Z|[+-]\d\d(?::?\d\d)?)$/;
 
@@ -50,17 +52,18 @@ export function normalizeValue(schema: Schema, value: unknown): unknown {
   if ('items' in schema && Array.isArray(value)) {
     return value.map((item) => normalizeValue(schema.items, item));
   }
-  if ('fields' in schema && isJsonObject(value)) {
-    const defaults = DEFAULTS_BY_SCHEMA.get(schema)?.(value);
-    const record: JsonObject = {};
-    for (const [name, fieldSchema] of Object.entries(schema.fields)) {
-      const defaultValue = defaults?.[name];
-      const fieldValue = defaultValue === undefined ? value[name] : (value[name] ?? defaultValue);
-      record[name] = normalizeValue(fieldSchema, fieldValue);
-    }
-    return record;
+  return 'fields' in schema && isJsonObject(value) ? normalizeRecord(schema, value) : value;
+}
+
+function normalizeRecord(schema: RecordSchema, value: JsonObject): JsonObject {
+  const defaults = DEFAULTS_BY_SCHEMA.get(schema)?.(value);
+  const record: JsonObject = {};
+  for (const name in schema.fields) {
+    const defaultValue = defaults?.[name];
+    const fieldValue = defaultValue === undefined ? value[name] : (value[name] ?? defaultValue);
+    record[name] = normalizeValue(schema.fields[name] as Schema, fieldValue);
   }
-  return value;
+  return record;
 }
 
 function normalizeString(schema: Schema, text: string): string {

@@ -2,11 +2,24 @@ import {
   compareAmounts,
   getMedianAmount,
   multiplyAmount,
+  normalizeAmount,
   splitAmount,
   splitByPercentage,
   subtractAmounts,
   sumAmounts,
 } from '../../src/rules/amounts';
+
+test.each([
+  ['0', '0'],
+  ['100', '100'],
+  ['0.05', '0.05'],
+  ['00', '0'],
+  ['007.5', '7.5'],
+  ['450.00', '450'],
+  ['12.50', '12.5'],
+])('normalizeAmount(%s) is %s', (decimal, expected) => {
+  expect(normalizeAmount(decimal)).toBe(expected);
+});
 
 test.each([
   ['9', '10', -1],

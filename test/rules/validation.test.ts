@@ -31,6 +31,10 @@ describe('validateText', () => {
     expect(validateText('😀😀😀', { min: 3, max: 3 })).toBeUndefined();
   });
 
+  test('counts a surrogate pair once towards the minimum', () => {
+    expect(validateText('😀😀', { min: 3, max: 9 })).toBe('Use at least 3 characters.');
+  });
+
   test('treats whitespace as a missing value', () => {
     expect(validateText(' \n ', { min: 1, max: 9 }, 'Enter a title.')).toBe('Enter a title.');
   });
