@@ -1,6 +1,7 @@
 import type { Id } from '../rules/records';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { readEntries, writePaddedJson } from './entries';
+import { runGuardedWrite } from './indexGuard';
 import { isJsonObject, parseJson } from './json';
 import { FORM_DRAFT_KEY_PREFIX } from './keys';
 import { createSerialQueue } from './serialQueue';
@@ -40,11 +41,14 @@ export function createFormDraftStore(storage: KeyValueStorage): FormDraftStore {
     drafts = loadedDrafts;
   }
 
-  async function writeLatestValue(storageKey: string): Promise<void> {
+  function writeLatestValue(storageKey: string): Promise<void> {
     queuedKeys.delete(storageKey);
     const value = drafts.get(storageKey);
-    if (value === undefined) await storage.removeItems([storageKey]);
-    else await writePaddedJson(storage, storageKey, value);
+    return runGuardedWrite(storage, () =>
+      value === undefined
+        ? storage.removeItems([storageKey])
+        : writePaddedJson(storage, storageKey, value),
+    );
   }
 
   /** An undefined `value` removes the draft. */

@@ -2,6 +2,7 @@ import type { Id } from '../rules/records';
 import type { Workspace } from '../rules/workspace';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { listKeys } from './entries';
+import { runIndexRead } from './indexGuard';
 import { DOCUMENT_KEY_PREFIX, INDEX_KEY } from './keys';
 import { planSave } from './planSave';
 import { listDocumentKeys, type Snapshot } from './snapshot';
@@ -25,8 +26,7 @@ export function createSnapshotWriter(
   let ownRevisions = [base.revision];
 
   async function acquireIndex(): Promise<boolean> {
-    // A failed read makes iOS drop the key, and any later write, even of a form draft, makes that
-    // permanent. The second read detects it, so that the index is restored immediately.
+    // A failed read makes iOS drop the key. The second read detects that.
     const indexText = await storage.getItem(INDEX_KEY).catch(() => storage.getItem(INDEX_KEY));
     if (indexText === null) return restoreIndex(storage, base);
     const revision = parseRevision(indexText);
@@ -34,7 +34,7 @@ export function createSnapshotWriter(
   }
 
   async function commitWorkspace(workspace: Workspace): Promise<'committed' | 'conflict'> {
-    if (!(await acquireIndex())) return 'conflict';
+    if (!(await runIndexRead(storage, acquireIndex))) return 'conflict';
     const { snapshot, writes } = planSave(base, workspace, createId);
     await writeDocuments(storage, writes);
     ownRevisions.push(snapshot.revision);

@@ -15,6 +15,7 @@ type WriteFault = (typeof WRITE_FAULTS)[number];
 function createDisk() {
   const files = new Map<string, string>();
   const unreadableNames = new Set<string>();
+  const unwritableNames = new Set<string>();
   let fault: { type: WriteFault; writeIndex: number } | undefined;
   let writeCount = 0;
 
@@ -29,7 +30,10 @@ function createDisk() {
   return {
     files,
     getWriteCount: () => writeCount,
-    writeFile: (name: string, value: string) => applyWrite(() => files.set(name, value)),
+    writeFile(name: string, value: string) {
+      if (unwritableNames.delete(name)) throw new Error(`Injected write error for ${name}`);
+      applyWrite(() => files.set(name, value));
+    },
     deleteFiles: (names: readonly string[]) =>
       applyWrite(() => names.forEach((name) => files.delete(name))),
     readFile(name: string) {
@@ -41,9 +45,11 @@ function createDisk() {
       fault = { type, writeIndex: writeCount + writeOffset };
     },
     failNextRead: (name: string) => unreadableNames.add(name),
+    failNextWrite: (name: string) => unwritableNames.add(name),
     clearFaults() {
       fault = undefined;
       unreadableNames.clear();
+      unwritableNames.clear();
     },
   };
 }
