@@ -9,7 +9,7 @@ import { mapCollections, RECORD_SCHEMAS, type CollectionName } from './workspace
 /** In UTF-8. Bounds the cost of a save, and is far below the 2 MB that Android can read back. */
 const MAX_DOCUMENT_BYTE_COUNT = 256_000;
 
-interface SavePlan {
+export interface SavePlan {
   snapshot: Snapshot;
   /** The JSON of each new document, by key. */
   writes: ReadonlyMap<string, string>;
@@ -23,9 +23,15 @@ interface SerializedRecord {
 
 /**
  * Lays `workspace` out in documents, reusing each document of `base` whose records are unchanged
- * by identity. Throws when a new document would fail the shape check of the next load.
+ * by identity. No document mixes `isolatedRecords` with other records. Throws when a new document
+ * would fail the shape check of the next load.
  */
-export function planSave(base: Snapshot, workspace: Workspace, createId: () => Id): SavePlan {
+export function planSave(
+  base: Snapshot,
+  workspace: Workspace,
+  createId: () => Id,
+  isolatedRecords: ReadonlySet<unknown> = new Set(),
+): SavePlan {
   const writes = new Map<string, string>();
 
   function addDocument(name: CollectionName, items: readonly SerializedRecord[]): StoredDocument {
@@ -38,8 +44,9 @@ export function planSave(base: Snapshot, workspace: Workspace, createId: () => I
 
   const documents = mapCollections((name) => {
     const baseDocuments = base.documents[name];
-    if (workspace[name] === base.workspace[name]) return baseDocuments;
-    return splitAtBoundaries(getRecords(workspace, name), baseDocuments).flatMap(
+    if (workspace[name] === base.workspace[name] && isolatedRecords.size === 0)
+      return baseDocuments;
+    return splitAtBoundaries(getRecords(workspace, name), baseDocuments, isolatedRecords).flatMap(
       (records) =>
         baseDocuments.find((document) => haveSameItems(document.records, records)) ??
         splitBySize(serializeRecords(records)).map((items) => addDocument(name, items)),
@@ -56,6 +63,7 @@ export function planSave(base: Snapshot, workspace: Workspace, createId: () => I
 function splitAtBoundaries(
   records: readonly unknown[],
   documents: readonly StoredDocument[],
+  isolatedRecords: ReadonlySet<unknown>,
 ): unknown[][] {
   const startRecords = new Set(documents.slice(1).map((document) => document.records[0]));
   const endRecords = new Set(documents.slice(0, -1).map((document) => document.records.at(-1)));
@@ -65,7 +73,8 @@ function splitAtBoundaries(
     if (
       end === records.length ||
       endRecords.has(records[end - 1]) ||
-      startRecords.has(records[end])
+      startRecords.has(records[end]) ||
+      isolatedRecords.has(records[end - 1]) !== isolatedRecords.has(records[end])
     ) {
       segments.push(records.slice(start, end));
       start = end;

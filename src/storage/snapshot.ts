@@ -1,6 +1,6 @@
 import type { Id } from '../rules/records';
 import { EMPTY_WORKSPACE, type Workspace } from '../rules/workspace';
-import { mapCollections, type CollectionName } from './workspaceSchema';
+import { COLLECTION_NAMES, mapCollections, type CollectionName } from './workspaceSchema';
 
 /** A non-empty run of consecutive records of one collection, stored as a JSON array. */
 export interface StoredDocument {
@@ -33,6 +33,10 @@ export function getRecords(workspace: Workspace, name: CollectionName): readonly
   const value = workspace[name];
   if (Array.isArray(value)) return value;
   return value === null ? [] : [value];
+}
+
+export function countRecords(workspace: Workspace): number {
+  return COLLECTION_NAMES.reduce((sum, name) => sum + getRecords(workspace, name).length, 0);
 }
 
 /** The inverse of `getRecords`. The records of `documents` must match their schemas. */

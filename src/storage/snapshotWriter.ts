@@ -3,10 +3,14 @@ import type { Workspace } from '../rules/workspace';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { listKeys } from './entries';
 import { runIndexRead } from './indexGuard';
-import { DOCUMENT_KEY_PREFIX, INDEX_KEY } from './keys';
-import { planSave } from './planSave';
-import { listDocumentKeys, type Snapshot } from './snapshot';
+import { DOCUMENT_KEY_PREFIX, INDEX_KEY, RESERVE_KEY } from './keys';
+import { planSave, type SavePlan } from './planSave';
+import { countRecords, getRecords, listDocumentKeys, type Snapshot } from './snapshot';
 import { parseRevision, writeIndex } from './storageIndex';
+import { COLLECTION_NAMES } from './workspaceSchema';
+
+/** Space held for a deletion in full storage: the largest document, and the keys of its parts. */
+const RESERVE_LENGTH = 320_000;
 
 export interface SnapshotWriter {
   /**
@@ -33,9 +37,7 @@ export function createSnapshotWriter(
     return revision !== undefined && ownRevisions.includes(revision);
   }
 
-  async function commitWorkspace(workspace: Workspace): Promise<'committed' | 'conflict'> {
-    if (!(await runIndexRead(storage, acquireIndex))) return 'conflict';
-    const { snapshot, writes } = planSave(base, workspace, createId);
+  async function commitPlan({ snapshot, writes }: SavePlan): Promise<void> {
     await writeDocuments(storage, writes);
     ownRevisions.push(snapshot.revision);
     await writeIndex(storage, snapshot);
@@ -43,6 +45,36 @@ export function createSnapshotWriter(
     ownRevisions = [snapshot.revision];
     // The save is durable. The next one retries a failed cleanup.
     await removeUnlistedDocuments(storage, snapshot).catch(() => undefined);
+  }
+
+  /**
+   * Needs room for only one document at a time. Commits of the unchanged workspace first move the
+   * deleted records into documents of their own, which the last commit then omits.
+   */
+  async function commitUsingReserve(workspace: Workspace): Promise<void> {
+    await storage.removeItems([RESERVE_KEY]);
+    // Frees the space of any documents that an interrupted save left behind.
+    await commitPlan(planSave(base, base.workspace, createId));
+    for (const name of COLLECTION_NAMES) {
+      const retained = new Set(getRecords(workspace, name));
+      for (const { records } of base.documents[name]) {
+        const deleted = new Set(records.filter((record) => !retained.has(record)));
+        if (deleted.size > 0) await commitPlan(planSave(base, base.workspace, createId, deleted));
+      }
+    }
+    await commitPlan(planSave(base, workspace, createId));
+  }
+
+  async function commitWorkspace(workspace: Workspace): Promise<'committed' | 'conflict'> {
+    if (!(await runIndexRead(storage, acquireIndex))) return 'conflict';
+    const plan = planSave(base, workspace, createId);
+    const isDeletion = countRecords(workspace) < countRecords(base.workspace);
+    if (isDeletion) {
+      await commitPlan(plan).catch(() => commitUsingReserve(workspace));
+    } else {
+      await ensureReserve(storage);
+      await commitPlan(plan);
+    }
     return 'committed';
   }
 
@@ -60,6 +92,11 @@ async function restoreIndex(storage: KeyValueStorage, snapshot: Snapshot): Promi
     ownKeys.length === 0 ? storedKeys.size === 0 : ownKeys.every((key) => storedKeys.has(key));
   if (isCurrent) await writeIndex(storage, snapshot);
   return isCurrent;
+}
+
+async function ensureReserve(storage: KeyValueStorage): Promise<void> {
+  const keys = await storage.getAllKeys();
+  if (!keys.includes(RESERVE_KEY)) await storage.setItem(RESERVE_KEY, ' '.repeat(RESERVE_LENGTH));
 }
 
 async function writeDocuments(

@@ -2,7 +2,7 @@ import { createFailure, type Rule, type RuleFailure, type WorkspaceChange } from
 import { EMPTY_WORKSPACE, type Workspace } from '../rules/workspace';
 import type { Services } from '../services/Services';
 import { listKeys, readEntries } from './entries';
-import { APP_KEY_PREFIX } from './keys';
+import { APP_KEY_PREFIX, RESERVE_KEY } from './keys';
 import { describeLoadError } from './loadError';
 import { readSnapshot } from './readSnapshot';
 import { createSerialQueue } from './serialQueue';
@@ -100,10 +100,9 @@ export function createWorkspaceStore(
   async function serializeRawData(): Promise<RawData> {
     const keys = await listKeys(storage, APP_KEY_PREFIX);
     const entries = await readEntries(storage, APP_KEY_PREFIX);
-    return {
-      json: JSON.stringify(Object.fromEntries(entries), null, 2),
-      isComplete: entries.size === keys.length,
-    };
+    const isComplete = entries.size === keys.length;
+    entries.delete(RESERVE_KEY);
+    return { json: JSON.stringify(Object.fromEntries(entries), null, 2), isComplete };
   }
 
   async function eraseData(): Promise<void> {

@@ -44,8 +44,10 @@ describe.each(PHONES)('10,000 gigs on $platform', ({ createPhone }) => {
     expect(workspace.gigs.map(summarizeGig)).toEqual(gigs.map(summarizeGig));
   });
 
-  test('are stored in values of at most 256,000 bytes', async () => {
-    const values = await Promise.all((await storage.getAllKeys()).map(storage.getItem));
+  test('are stored in documents of at most 256,000 bytes', async () => {
+    const values = await Promise.all(
+      (await listKeys(storage, GIG_KEY_PREFIX)).map(storage.getItem),
+    );
     expect(Math.max(...values.map((value) => Buffer.byteLength(value)))).toBeLessThanOrEqual(
       256_000,
     );

@@ -1,7 +1,7 @@
 import { createMemoryStorage } from '../../dev/memoryStorage';
 import { createFailure, createSuccess } from '../../src/rules/rule';
 import { EMPTY_WORKSPACE } from '../../src/rules/workspace';
-import { INDEX_KEY } from '../../src/storage/keys';
+import { INDEX_KEY, RESERVE_KEY } from '../../src/storage/keys';
 import {
   buildAgreedWorkspace,
   buildGig,
@@ -127,7 +127,12 @@ describe('dispatch', () => {
     ]);
     const store = await seedStore(createMemoryStorage(entries), buildAgreedWorkspace());
     await store.dispatch(patchWorkspace, EMPTY_WORKSPACE);
-    expect([...entries.keys()]).toEqual(['other-app', 'handsel:formDraft:x', INDEX_KEY]);
+    expect([...entries.keys()]).toEqual([
+      'other-app',
+      'handsel:formDraft:x',
+      INDEX_KEY,
+      RESERVE_KEY,
+    ]);
   });
 
   test('pads the index past the inline limit of iOS', async () => {

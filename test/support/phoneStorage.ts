@@ -11,6 +11,10 @@ const ANDROID_MAX_READ_BYTE_COUNT = 2 * 1024 * 1024;
 export const WRITE_FAULTS = ['crash', 'error', 'error_after_write'] as const;
 type WriteFault = (typeof WRITE_FAULTS)[number];
 
+function sumLengths(files: ReadonlyMap<string, string>) {
+  return [...files].reduce((sum, [name, value]) => sum + name.length + value.length, 0);
+}
+
 /** Returns durable files. Each write or deletion is atomic and counts as one write. */
 function createDisk() {
   const files = new Map<string, string>();
@@ -18,6 +22,7 @@ function createDisk() {
   const unwritableNames = new Set<string>();
   let fault: { type: WriteFault; writeIndex: number } | undefined;
   let writeCount = 0;
+  let capacity = Infinity;
 
   function applyWrite(mutateFiles: () => void) {
     const writeIndex = writeCount++;
@@ -32,6 +37,7 @@ function createDisk() {
     getWriteCount: () => writeCount,
     writeFile(name: string, value: string) {
       if (unwritableNames.delete(name)) throw new Error(`Injected write error for ${name}`);
+      if (sumLengths(new Map(files).set(name, value)) > capacity) throw new Error('ENOSPC');
       applyWrite(() => files.set(name, value));
     },
     deleteFiles: (names: readonly string[]) =>
@@ -46,6 +52,10 @@ function createDisk() {
     },
     failNextRead: (name: string) => unreadableNames.add(name),
     failNextWrite: (name: string) => unwritableNames.add(name),
+    /** Limits the growth of the names and values to `length` characters, also after a restart. */
+    setFreeLength(length: number) {
+      capacity = sumLengths(files) + length;
+    },
     clearFaults() {
       fault = undefined;
       unreadableNames.clear();
