@@ -1,4 +1,3 @@
-import { getLocalDate } from '../rules/dates';
 import type { ExportedRecords } from '../rules/importRecords';
 import type { Timestamp } from '../rules/records';
 import type { Workspace } from '../rules/workspace';
@@ -6,6 +5,7 @@ import type { SchemaOf } from './schema';
 import { FORMAT_VERSION, RECORD_SCHEMAS } from './workspaceSchema';
 
 export const EXPORT_APP_NAME = 'handsel';
+export const MAX_FILE_BYTE_COUNT = 50 * 1024 * 1024;
 
 export const EXPORT_SCHEMA: SchemaOf<ExportedRecords> = {
   fields: {
@@ -21,7 +21,7 @@ export const EXPORT_SCHEMA: SchemaOf<ExportedRecords> = {
   },
 };
 
-/** The JSON is not indented, so that more records fit within the size limit of an import. */
+/** The JSON is not indented, so that more records fit within `MAX_FILE_BYTE_COUNT`. */
 export function serializeExport(workspace: Workspace, now: Timestamp): string {
   const names = Object.keys(EXPORT_SCHEMA.fields) as (keyof ExportedRecords)[];
   return JSON.stringify({
@@ -30,8 +30,4 @@ export function serializeExport(workspace: Workspace, now: Timestamp): string {
     exportedAt: now,
     ...Object.fromEntries(names.map((name) => [name, workspace[name]])),
   });
-}
-
-export function getExportFileName(now: Timestamp): string {
-  return `${EXPORT_APP_NAME}-${getLocalDate(now)}.json`;
 }

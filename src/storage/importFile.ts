@@ -1,25 +1,18 @@
 import type { ExportedRecords } from '../rules/importRecords';
 import type { PickedFile } from '../services/FileService';
-import { EXPORT_APP_NAME, EXPORT_SCHEMA } from './exportFile';
+import { EXPORT_APP_NAME, EXPORT_SCHEMA, MAX_FILE_BYTE_COUNT } from './exportFile';
 import { normalizeValue } from './importNormalization';
 import { findImportError } from './importValidation';
 import { isJsonObject, parseJson, type JsonObject } from './json';
 import { FORMAT_VERSION } from './workspaceSchema';
 
-const MAX_IMPORT_BYTE_COUNT = 50 * 1024 * 1024;
-
 /** `message` is the user-facing cause. */
 export type ImportFileResult =
   { ok: true; records: ExportedRecords } | { ok: false; message: string };
 
-/** Returns whether `readImportFile` would reject a file that holds `text` for its size. */
-export function exceedsImportLimit(text: string): boolean {
-  return new TextEncoder().encode(text).byteLength > MAX_IMPORT_BYTE_COUNT;
-}
-
 /** Reads and validates a whole export file. Never rejects. */
 export async function readImportFile(file: PickedFile): Promise<ImportFileResult> {
-  if (file.byteCount > MAX_IMPORT_BYTE_COUNT) {
+  if (file.byteCount > MAX_FILE_BYTE_COUNT) {
     return { ok: false, message: 'This file is too large to import. The limit is 50 MB.' };
   }
   const text = await file.readText().catch(() => null);

@@ -57,7 +57,7 @@ describe('Export data', () => {
     expect(screen.getByText('Nothing was exported')).toBeOnTheScreen();
   });
 
-  test('warns when the UTF-8 size of the file exceeds the import limit', async () => {
+  test('warns when one gig alone exceeds the import limit', async () => {
     const body = '字'.repeat(2000);
     const messages = Array.from({ length: 9000 }, (_, index) =>
       buildMessage({ id: `message-${index}`, body }),
@@ -66,6 +66,36 @@ describe('Export data', () => {
     await pressButton('Export data');
 
     expect(screen.getByText(/over the 50 MB import limit/)).toBeOnTheScreen();
+  });
+});
+
+describe('Export data over 50 MB', () => {
+  async function startLargeExport() {
+    const brief = '字'.repeat(5000);
+    const gigs = Array.from({ length: 3500 }, (_, index) =>
+      buildGig({ id: `gig-${index}`, brief }),
+    );
+    const app = await openProfile({ workspace: buildWorkspace({ gigs }) });
+    await pressButton('Export data');
+    return app.services.files;
+  }
+
+  test('saves each part after a confirmation', async () => {
+    const { saveFile } = await startLargeExport();
+    await pressButton('Export');
+
+    expect(saveFile.mock.calls.map(([fileName]) => fileName)).toEqual([
+      'handsel-2027-01-08-part-1-of-2.json',
+      'handsel-2027-01-08-part-2-of-2.json',
+    ]);
+  });
+
+  test('reports an incomplete export when a later part is cancelled', async () => {
+    const { saveFile } = await startLargeExport();
+    saveFile.mockResolvedValueOnce('saved').mockResolvedValueOnce('cancelled');
+    await pressButton('Export');
+
+    expect(screen.getByText('The export is incomplete')).toBeOnTheScreen();
   });
 });
 
