@@ -16,8 +16,12 @@ export const PITCH_SORT_ORDER_LABELS: Record<PitchSortOrder, string> = {
 
 const STATUS_RANKS: Record<PitchStatus, number> = { accepted: 0, pending: 1, declined: 2 };
 
+/** The pitch form sets `receivedAt` to a whole minute, so consecutive pitches can share it. */
 function compareArrival(first: Pitch, second: Pitch): number {
-  return compareStrings(first.receivedAt, second.receivedAt);
+  return (
+    compareStrings(first.receivedAt, second.receivedAt) ||
+    compareStrings(first.createdAt, second.createdAt)
+  );
 }
 
 const COMPARATORS: Record<PitchSortOrder, (first: Pitch, second: Pitch) => number> = {

@@ -18,6 +18,14 @@ test.each([
   expect(sortPitches(PITCHES, order).map(({ id }) => id)).toEqual(expectedIds);
 });
 
+test('newest puts the last added first among pitches with the same receivedAt', () => {
+  const pitches = [
+    buildPitch({ id: 'a', createdAt: '2027-01-08T12:00:10.000Z' }),
+    buildPitch({ id: 'b', createdAt: '2027-01-08T12:00:40.000Z' }),
+  ];
+  expect(sortPitches(pitches, 'newest').map(({ id }) => id)).toEqual(['b', 'a']);
+});
+
 test.each(PITCH_SORT_ORDERS)('%s puts accepted first and declined last', (order) => {
   const pitches = [
     buildPitch({ status: 'declined', price: '1', days: 1, shortlisted: true }),
