@@ -8,9 +8,9 @@ interface WorkspaceLoad {
   reload: () => Promise<LoadResult>;
 }
 
-/** Loads the workspace and the form drafts on mount. */
+/** Loads the workspace and the form drafts on mount, then keeps the reminders in sync. */
 export function useWorkspaceLoad(): WorkspaceLoad {
-  const { store, formDrafts } = useRuntime();
+  const { store, formDrafts, reminderSync } = useRuntime();
   const [loadResult, setLoadResult] = useState<LoadResult>();
 
   const reload = useCallback(
@@ -25,6 +25,10 @@ export function useWorkspaceLoad(): WorkspaceLoad {
   useEffect(() => {
     void reload();
   }, [reload]);
+
+  // This also runs during onboarding, which cancels the reminders of data that was erased.
+  const isLoaded = loadResult?.ok === true;
+  useEffect(() => (isLoaded ? reminderSync.start() : undefined), [isLoaded, reminderSync]);
 
   return { loadResult, reload };
 }

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import type { ReminderTarget } from '../../src/rules/reminders/reminder';
+import { INDEX_KEY } from '../../src/storage/keys';
 import {
   openAgreementDetail,
   openAgreementList,
@@ -44,6 +45,29 @@ describe('scheduling', () => {
     const reminders = await openDetail();
 
     expect(await listScheduledIds(reminders)).toEqual(ALL_IDS);
+  });
+
+  async function openRecovery() {
+    const reminders = createFakeReminderScheduler({ permission: 'granted' });
+    const { services, restartApp } = await renderApp({ workspace, reminders });
+    await waitForReminderSync();
+    await services.storage.setItem(INDEX_KEY, '{');
+    await restartApp();
+    return reminders;
+  }
+
+  test('unreadable data keeps its reminders', async () => {
+    const reminders = await openRecovery();
+
+    expect(await listScheduledIds(reminders)).toEqual(ALL_IDS);
+  });
+
+  test('erasing everything cancels all reminders', async () => {
+    const reminders = await openRecovery();
+    await pressButton('Start over');
+    await pressButton('Erase everything');
+
+    expect(await listScheduledIds(reminders)).toEqual([]);
   });
 
   test('checking a milestone cancels its reminder', async () => {

@@ -1,7 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDialogs } from '../../components/dialogs/DialogContext';
-import { useRuntime } from '../../context/WorkspaceContext';
+import { useServices } from '../../context/WorkspaceContext';
 import type { WorkspaceNavigation } from '../../navigation/routes';
 import type { ReminderTarget } from '../../rules/reminders/reminder';
 import { useWorkspaceNavigation } from '../useWorkspaceNavigation';
@@ -15,13 +15,11 @@ function openTarget(navigation: WorkspaceNavigation, target: ReminderTarget): vo
   }
 }
 
-/** Keeps the reminders scheduled and opens the target of a tapped one. It causes no re-render. */
+/** Opens the target of a tapped reminder. It causes no re-render. */
 export function useReminders(): void {
-  const { services, reminderSync } = useRuntime();
+  const services = useServices();
   const navigation = useWorkspaceNavigation();
   const { dismissDialogs } = useDialogs();
-
-  useEffect(() => reminderSync.start(), [reminderSync]);
 
   useEffect(
     () =>
