@@ -1,5 +1,6 @@
-import { findById } from '../rules/collections';
+import type { Id } from '../rules/records';
 import { createFailure, type RuleFailure } from '../rules/rule';
+import type { Workspace } from '../rules/workspace';
 import type { Services } from '../services/Services';
 import { createFormDraftStore, type FormDraftStore } from '../storage/formDraftStore';
 import { createWorkspaceStore, type WorkspaceStore } from '../storage/workspaceStore';
@@ -15,9 +16,24 @@ export interface Runtime {
   dispatch: WorkspaceStore['dispatch'];
 }
 
+/** The collections that the ids of a `FormDraftKey` can refer to. */
+const EDITABLE_COLLECTION_NAMES = [
+  'paymentLinks',
+  'gigs',
+  'agreements',
+  'milestones',
+  'pitches',
+] as const;
+
 function convertToFailure(exception: unknown): RuleFailure {
   console.error('store.dispatch rejected.', exception);
   return createFailure('save_failed', 'Not saved, because something went wrong. Try again.');
+}
+
+function hasEditableRecord(workspace: Workspace, id: Id): boolean {
+  return EDITABLE_COLLECTION_NAMES.some((name) =>
+    workspace[name].some((record) => record.id === id),
+  );
 }
 
 export function createRuntime(services: Services): Runtime {
@@ -28,8 +44,7 @@ export function createRuntime(services: Services): Runtime {
   const dispatch: Runtime['dispatch'] = async (rule, input) => {
     const result = await store.dispatch(rule, input).catch(convertToFailure);
     if (result.ok) {
-      const { gigs } = result.change.after;
-      formDrafts.removeOrphans((gigId) => findById(gigs, gigId) !== undefined);
+      formDrafts.removeOrphans((id) => hasEditableRecord(result.change.after, id));
     } else if (result.error.code === 'save_conflict') {
       // Adopts the revision of the other browser tab, so that a retry can succeed.
       await store.load();

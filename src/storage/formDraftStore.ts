@@ -24,8 +24,8 @@ export interface FormDraftStore {
   /** `value` must be serializable as JSON. */
   set(key: FormDraftKey, value: unknown): void;
   remove(key: FormDraftKey): void;
-  /** Removes the drafts of deleted gigs. Call it only after the workspace has loaded. */
-  removeOrphans(gigExists: (gigId: Id) => boolean): void;
+  /** Removes each draft whose `gigId` or `recordId` is deleted. The workspace must be loaded. */
+  removeOrphans(recordExists: (id: Id) => boolean): void;
 }
 
 export function createFormDraftStore(storage: KeyValueStorage): FormDraftStore {
@@ -65,10 +65,10 @@ export function createFormDraftStore(storage: KeyValueStorage): FormDraftStore {
     get: (key) => drafts.get(getStorageKey(key)),
     set: (key, value) => updateDraft(getStorageKey(key), value),
     remove: (key) => updateDraft(getStorageKey(key), undefined),
-    removeOrphans: (gigExists) => {
-      for (const storageKey of drafts.keys()) {
-        const gigId = parseGigId(storageKey);
-        if (gigId !== undefined && !gigExists(gigId)) updateDraft(storageKey, undefined);
+    removeOrphans: (recordExists) => {
+      for (const [storageKey, value] of drafts) {
+        if (value === undefined) continue;
+        if (!parseIds(storageKey).every(recordExists)) updateDraft(storageKey, undefined);
       }
     },
   };
@@ -78,7 +78,7 @@ function getStorageKey({ form, gigId, recordId }: FormDraftKey): string {
   return FORM_DRAFT_KEY_PREFIX + JSON.stringify({ form, gigId, recordId });
 }
 
-function parseGigId(storageKey: string): Id | undefined {
+function parseIds(storageKey: string): Id[] {
   const key = parseJson(storageKey.slice(FORM_DRAFT_KEY_PREFIX.length));
-  return isJsonObject(key) && typeof key.gigId === 'string' ? key.gigId : undefined;
+  return isJsonObject(key) ? [key.gigId, key.recordId].filter((id) => typeof id === 'string') : [];
 }

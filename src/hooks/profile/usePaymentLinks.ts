@@ -1,4 +1,4 @@
-import { useRuntime, useWorkspace } from '../../context/WorkspaceContext';
+import { useWorkspace } from '../../context/WorkspaceContext';
 import { sortLinks } from '../../rules/profile/linkOrder';
 import { deletePaymentLink } from '../../rules/profile/profileRules';
 import type { Id, PaymentLink } from '../../rules/records';
@@ -17,16 +17,10 @@ export function getLinkDraftKey(linkId: Id | undefined): FormDraftKey {
 
 export function usePaymentLinks(): PaymentLinks {
   const links = useWorkspace((workspace) => workspace.paymentLinks);
-  const { formDrafts } = useRuntime();
   const { runAction } = useActions();
 
   function deleteLink(linkId: Id): Promise<void> {
-    const onSuccess = (): void => formDrafts.remove(getLinkDraftKey(linkId));
-    return runAction(
-      deletePaymentLink,
-      { linkId },
-      { message: 'Link deleted', canUndo: true, onSuccess },
-    );
+    return runAction(deletePaymentLink, { linkId }, { message: 'Link deleted', canUndo: true });
   }
 
   return { links: sortLinks(links), deleteLink };
