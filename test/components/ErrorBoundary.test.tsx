@@ -1,9 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { AccessibilityInfo, Text } from 'react-native';
 import ErrorBoundary from '../../src/components/feedback/ErrorBoundary';
 import { pressButton } from '../support/interactions';
 
-test('Try again remounts a screen that threw', async () => {
+function renderThrowingContent() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const Content = jest.fn(() => {
     throw new Error('Render failed.');
@@ -13,6 +13,17 @@ test('Try again remounts a screen that threw', async () => {
       <Content />
     </ErrorBoundary>,
   );
+  return Content;
+}
+
+test('announces the error to screen readers', () => {
+  renderThrowingContent();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Something went wrong');
+});
+
+test('Try again remounts a screen that threw', async () => {
+  const Content = renderThrowingContent();
 
   Content.mockReturnValue(<Text>Gigs</Text>);
   await pressButton('Try again');

@@ -1,8 +1,11 @@
 import { Component, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import ScreenScaffold from '../layout/ScreenScaffold';
 import ScrollBody from '../layout/ScrollBody';
 import ActionButton from '../ui/ActionButton';
 import EmptyState from './EmptyState';
+
+const TITLE = 'Something went wrong';
 
 interface State {
   hasError: boolean;
@@ -15,6 +18,10 @@ export default class ErrorBoundary extends Component<{ children: ReactNode }, St
     return { hasError: true };
   }
 
+  override componentDidCatch(): void {
+    AccessibilityInfo.announceForAccessibility(TITLE);
+  }
+
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
@@ -23,8 +30,8 @@ export default class ErrorBoundary extends Component<{ children: ReactNode }, St
           <EmptyState
             tone="error"
             icon="alert-outline"
-            title="Something went wrong"
-            message="This screen could not be shown. Everything you saved is still on this device."
+            title={TITLE}
+            message="This screen couldn’t be shown. Everything you saved is still on this device."
           >
             <ActionButton label="Try again" onPress={() => this.setState({ hasError: false })} />
           </EmptyState>
