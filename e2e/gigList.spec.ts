@@ -212,7 +212,7 @@ test.describe('empty states', () => {
     await launchGigList(page);
     await fillField(page, 'Search gigs', 'shelves');
     await getChip(page, 'Active').click();
-    await expect(getVisibleText(page, 'No gigs match these filters')).toBeVisible();
+    await expect(getVisibleText(page, 'Hidden by filters')).toBeVisible();
     await pressButton(page, '1 match without filters');
     await expectCardTitles(page, [shelves]);
   });

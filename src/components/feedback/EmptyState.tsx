@@ -9,6 +9,8 @@ interface Props {
   title: string;
   message: string;
   tone?: Tone;
+  /** Omits the icon and the vertical padding. */
+  isCompact?: boolean;
   /** The buttons that resolve the state. */
   children?: ReactNode;
 }
@@ -18,14 +20,17 @@ export default function EmptyState({
   title,
   message,
   tone = 'primary',
+  isCompact = false,
   children,
 }: Props): ReactNode {
   const { foreground, background } = tones[tone];
   return (
-    <View style={styles.container}>
-      <View style={[styles.icon, { backgroundColor: colors[background] }]}>
-        <GlyphIcon name={icon} size={32} color={foreground} />
-      </View>
+    <View style={[styles.container, isCompact && styles.compact]}>
+      {!isCompact && (
+        <View style={[styles.icon, { backgroundColor: colors[background] }]}>
+          <GlyphIcon name={icon} size={32} color={foreground} />
+        </View>
+      )}
       <Typography role="heading" aria-level={2} variant="title" style={styles.text}>
         {title}
       </Typography>
@@ -46,6 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  compact: { paddingVertical: 0 },
   icon: { padding: spacing.lg, marginBottom: spacing.sm, borderRadius: radii.modal },
   text: { width: '100%', maxWidth: 360, textAlign: 'center' },
   actions: { maxWidth: '100%', gap: spacing.sm, marginTop: spacing.md },

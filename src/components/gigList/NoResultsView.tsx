@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { hasFilters } from '../../rules/gigs/gigFilters';
 import type { GigFilters } from '../../rules/records';
 import { quoteText } from '../../rules/text';
@@ -7,10 +8,13 @@ import ActionButton from '../ui/ActionButton';
 import type { GigResults } from './gigListTypes';
 import HiddenMatchButtons from './HiddenMatchButtons';
 
+/** In a shorter window, the icon would push the buttons down to the New gig button. */
+const MIN_REGULAR_WINDOW_HEIGHT = 780;
+
 const FILTERED_STATE = {
   icon: 'filter-outline',
-  title: 'No gigs match these filters',
-  message: 'Turn a filter off, or see what they are hiding.',
+  title: 'Hidden by filters',
+  message: 'Turn a filter off, or see what they hide.',
 } as const;
 
 const ARCHIVED_STATE = {
@@ -32,10 +36,14 @@ export default function NoResultsView({
   onChangeFilters,
 }: Props): ReactNode {
   const { criteria, queryError, hiddenGroups } = results;
+  const { height, fontScale } = useWindowDimensions();
+  // An invalid query hides the chips, which leaves enough height.
+  const isCompact = queryError === undefined && height < MIN_REGULAR_WINDOW_HEIGHT * fontScale;
   if (queryError === undefined && hiddenGroups.length > 0) {
     return (
       <EmptyState
         tone="neutral"
+        isCompact={isCompact}
         {...(hasFilters(criteria.filters) ? FILTERED_STATE : ARCHIVED_STATE)}
       >
         <HiddenMatchButtons
@@ -49,6 +57,7 @@ export default function NoResultsView({
   return (
     <EmptyState
       tone="neutral"
+      isCompact={isCompact}
       icon="magnify"
       title={queryError === undefined ? 'No matches' : 'This search is too long'}
       message={
