@@ -14,6 +14,7 @@ import type { FormStatus } from './formTypes';
 import { renderSheetInput } from './renderSheetInput';
 import SheetBackdrop from './SheetBackdrop';
 import SheetHandle from './SheetHandle';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const SNAP_POINTS = ['100%'];
 /** Scrolling is locked until the animation ends, and the default spring is slow to settle. */
@@ -43,6 +44,7 @@ export default function FormSheet({
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isScreenFocused = useIsFocused();
   // Under another screen, a mounted sheet would intercept the Android back button.
   if (!isScreenFocused) return null;
@@ -85,7 +87,7 @@ export default function FormSheet({
             <FocusedInputScroller />
             {children}
           </FormBody>
-          <FooterBar>{footer}</FooterBar>
+          <FooterBar bottomInset={isKeyboardVisible ? 0 : insets.bottom}>{footer}</FooterBar>
         </ModalFrame>
       </BottomSheet>
     </Animated.View>

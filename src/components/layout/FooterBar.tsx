@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../theme/layout';
 import { colors, spacing } from '../../theme/tokens';
 
+interface Props {
+  bottomInset: number;
+  children: ReactNode;
+}
+
 /** Holds the primary action of a screen or sheet, above the home indicator. */
-export default function FooterBar({ children }: { children: ReactNode }): ReactNode {
-  const insets = useSafeAreaInsets();
+export default function FooterBar({ bottomInset, children }: Props): ReactNode {
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, { paddingBottom: bottomInset }]}>
       <View style={[layout.centeredColumn, styles.content]}>{children}</View>
     </View>
   );

@@ -45,7 +45,7 @@ export default function ScreenScaffold({
       >
         {header}
         <View style={[layout.fill, layout.centeredColumn]}>{children}</View>
-        {footer ? <FooterBar>{footer}</FooterBar> : null}
+        {footer ? <FooterBar bottomInset={insets.bottom}>{footer}</FooterBar> : null}
       </KeyboardAvoidingView>
       {overlay}
     </View>
