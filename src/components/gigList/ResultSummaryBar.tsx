@@ -4,9 +4,9 @@ import { hasFilters } from '../../rules/gigs/gigFilters';
 import { formatCount } from '../../rules/englishText';
 import type { GigSortOrder } from '../../rules/records';
 import { layout } from '../../theme/layout';
+import LiveCaption from '../feedback/LiveCaption';
 import ActionButton from '../ui/ActionButton';
 import SortButton from '../ui/SortButton';
-import Typography from '../ui/Typography';
 import type { GigResults } from './gigListTypes';
 
 interface Props {
@@ -24,11 +24,7 @@ export default function ResultSummaryBar({
   return (
     <View style={[layout.spreadRow, layout.pageMargin]}>
       <View style={[layout.wrapRow, layout.shrink]}>
-        <View aria-live="polite" collapsable={false}>
-          <Typography variant="caption" color="muted">
-            {formatCount(gigs.length, 'gig')}
-          </Typography>
-        </View>
+        <LiveCaption text={formatCount(gigs.length, 'gig')} trigger={criteria} />
         {hasFilters(criteria.filters) && (
           <ActionButton
             isCompact
