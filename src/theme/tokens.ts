@@ -71,9 +71,7 @@ export type TextVariant = keyof typeof textVariants;
 /** Upper bounds on the system font scale. All other text scales without a bound. */
 export const maxFontScales = {
   /** Above this, an ordinary word of a title is wider than a small phone. */
-  title: 1.4,
+  title: 1.5,
   /** Paper's single-line input has a fixed height. */
-  fieldValue: 1.5,
-  /** Paper clips a floating label 6 points above its center, at any font scale. */
-  fieldLabel: 1.25,
+  fieldValue: 2,
 } as const;

@@ -1,7 +1,8 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { Dimensions, Platform, StyleSheet } from 'react-native';
+import { render, screen } from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import ToastFrame from '../../src/components/feedback/ToastFrame';
+import { setFontScale } from '../support/fontScale';
 
 function renderFrameStyle(inset: number) {
   render(
@@ -26,7 +27,7 @@ test.each([
   [1, 88],
   [2, 176],
 ])('at font scale %d, sits %d points above the bottom', (fontScale, expectedPadding) => {
-  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
+  setFontScale(fontScale);
 
   expect(renderFrameStyle(0).paddingBottom).toBe(expectedPadding);
 });

@@ -3,7 +3,9 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions, Platform, ScrollView, TextInput } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import { spacing } from '../../src/theme/tokens';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import FooterBar from '../../src/components/layout/FooterBar';
+import { setFontScale } from '../support/fontScale';
 import {
   fillField,
   flushUpdates,
@@ -15,6 +17,7 @@ import { isTermsSheetOpen, openAcceptSheet } from '../support/termsSheet';
 
 const SHEET_HEIGHT = 800;
 const KEYBOARD_HEIGHT = 300;
+const BOTTOM_INSET = 34;
 /** Android reports the keyboard height without the navigation bar beneath it. */
 const NAVIGATION_BAR_HEIGHT = Platform.OS === 'android' ? 48 : 0;
 const KEYBOARD_EVENT_PREFIX = Platform.OS === 'ios' ? 'keyboardWill' : 'keyboardDid';
@@ -62,19 +65,51 @@ describe('the keyboard', () => {
     expect(getContentHeight()).toBe(SHEET_HEIGHT - KEYBOARD_HEIGHT - NAVIGATION_BAR_HEIGHT);
   });
 
-  test('scrolls the focused input into view', async () => {
-    await openAcceptSheet();
-    const focusedInput = { measureLayout: (_ancestor, onSuccess) => onSuccess(0, 600) };
-    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(focusedInput);
-    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', KEYBOARD_EVENT));
+  test.each([
+    [1, 576],
+    [2, 552],
+  ])(
+    'at font scale %d, scrolls the focused input and its label into view',
+    async (fontScale, expectedOffset) => {
+      setFontScale(fontScale);
+      await openAcceptSheet();
+      const focusedInput = { measureLayout: (_ancestor, onSuccess) => onSuccess(0, 600) };
+      jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(focusedInput);
+      await act(async () => DeviceEventEmitter.emit('keyboardDidShow', KEYBOARD_EVENT));
 
-    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 600 - spacing.xl });
-  });
+      expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: expectedOffset });
+    },
+  );
 
   test('restores the content height when it hides', async () => {
     await openSheetWithKeyboard();
     await emitKeyboardEvent('Hide');
     expect(getContentHeight()).toBe(SHEET_HEIGHT);
+  });
+});
+
+describe('the footer', () => {
+  function getFooterView() {
+    return screen.UNSAFE_getAllByType(FooterBar).at(-1).findByType('View');
+  }
+
+  beforeAll(() => {
+    initialWindowMetrics.insets.bottom = BOTTOM_INSET;
+  });
+
+  afterAll(() => {
+    initialWindowMetrics.insets.bottom = 0;
+  });
+
+  test('drops the bottom inset while the keyboard covers it', async () => {
+    await openSheetWithKeyboard();
+    expect(getFooterView()).toHaveStyle({ paddingBottom: 0 });
+  });
+
+  test('restores the bottom inset when the keyboard hides', async () => {
+    await openSheetWithKeyboard();
+    await emitKeyboardEvent('Hide');
+    expect(getFooterView()).toHaveStyle({ paddingBottom: BOTTOM_INSET });
   });
 });
 

@@ -1,6 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
+import { setFontScale } from './fontScale';
 
 jest.useFakeTimers();
+
+// React Native's preset reports a font scale of 2.
+beforeEach(() => setFontScale(1));
 
 jest.mock(
   'react-native-safe-area-context',

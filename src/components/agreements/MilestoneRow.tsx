@@ -10,6 +10,7 @@ import { useLocale } from '../LocaleContext';
 import IconButton from '../ui/IconButton';
 import ToneBadge from '../ui/ToneBadge';
 import Typography from '../ui/Typography';
+import { useIsLargeText } from '../useIsLargeText';
 import DeadlineBadge from './DeadlineBadge';
 
 interface Props {
@@ -30,6 +31,7 @@ export default function MilestoneRow({
   onOpenMenu,
 }: Props): ReactNode {
   const locale = useLocale();
+  const isLargeText = useIsLargeText();
 
   function renderDateBadge(): ReactNode {
     const format = { locale, now };
@@ -42,17 +44,29 @@ export default function MilestoneRow({
     return <ToneBadge>Was due {formatShortDate(dueDate, format)}</ToneBadge>;
   }
 
+  const menuButton = isEditable && (
+    <IconButton
+      icon="dots-vertical"
+      color="muted"
+      label={`Actions for ${title}`}
+      onPress={onOpenMenu}
+    />
+  );
+
   return (
     <View style={styles.row}>
-      <IconButton
-        role="checkbox"
-        aria-checked={done}
-        label={`Done: ${title}`}
-        icon={done ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        color={isEditable ? 'primary' : 'fieldBorder'}
-        disabled={!isEditable}
-        onPress={onToggleDone}
-      />
+      <View>
+        <IconButton
+          role="checkbox"
+          aria-checked={done}
+          label={`Done: ${title}`}
+          icon={done ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          color={isEditable ? 'primary' : 'fieldBorder'}
+          disabled={!isEditable}
+          onPress={onToggleDone}
+        />
+        {isLargeText && menuButton}
+      </View>
       <View style={styles.details}>
         <Typography variant="label">{title}</Typography>
         <View style={layout.wrapRow}>
@@ -62,14 +76,7 @@ export default function MilestoneRow({
           {renderDateBadge()}
         </View>
       </View>
-      {isEditable && (
-        <IconButton
-          icon="dots-vertical"
-          color="muted"
-          label={`Actions for ${title}`}
-          onPress={onOpenMenu}
-        />
-      )}
+      {!isLargeText && menuButton}
     </View>
   );
 }

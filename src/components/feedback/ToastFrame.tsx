@@ -25,7 +25,13 @@ export default function ToastFrame({ children }: { children: ReactNode }): React
     paddingBottom: bottomOffset + insets.bottom,
   };
   return (
-    <View style={[styles.frame, frameStyle, Platform.OS === 'web' && styles.webFrame]}>
+    <View
+      style={[
+        styles.frame,
+        frameStyle,
+        Platform.OS === 'web' && [styles.webFrame, { bottom: bottomOffset }],
+      ]}
+    >
       {children}
     </View>
   );
@@ -38,7 +44,6 @@ const styles = StyleSheet.create({
     height: 0,
     paddingTop: 0,
     paddingBottom: 0,
-    bottom: BOTTOM_OFFSET,
     justifyContent: 'flex-end',
   },
 });

@@ -4,13 +4,20 @@ import { spacing } from '../../theme/tokens';
 
 const MIN_FIELD_WIDTH = 150;
 
-/** Fields side by side. They stack on a narrow screen or with large text. */
-export default function FieldRow({ children }: { children: ReactNode }): ReactNode {
+interface Props {
+  /** The width that the widest value needs, at a font scale of 1. */
+  fieldWidth?: number;
+  children: ReactNode;
+}
+
+/** Fields side by side. They stack on a narrow screen, with large text or with a wide value. */
+export default function FieldRow({ fieldWidth = 0, children }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const flexBasis = Math.max(fieldWidth, MIN_FIELD_WIDTH) * fontScale;
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => (
-        <View style={[styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>{child}</View>
+        <View style={[styles.cell, { flexBasis }]}>{child}</View>
       ))}
     </View>
   );

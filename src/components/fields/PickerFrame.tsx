@@ -4,10 +4,13 @@ import { colors, maxFontScales, radii, spacing } from '../../theme/tokens';
 import { layout } from '../../theme/layout';
 import GlyphIcon, { type IconName } from '../ui/GlyphIcon';
 import Typography from '../ui/Typography';
+import { useIsLargeText } from '../useIsLargeText';
+import StackedLabel from './StackedLabel';
 
 /** The metrics of Paper's outlined TextInput, so that both align in a FieldRow. */
 const OUTLINE_TOP = 6;
 const OUTLINE_HEIGHT = 50;
+const STACKED_OUTLINE_HEIGHT = 56;
 
 interface Props {
   label: string;
@@ -23,9 +26,12 @@ interface Props {
 export default function PickerFrame({ label, text, icon, hasError, children }: Props): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const labelColor = hasError ? 'error' : 'muted';
+  const isLargeText = useIsLargeText();
+  const placeholder = isLargeText ? '' : label;
   return (
     <View onFocus={() => setIsFocused(true)} onBlur={() => setIsFocused(false)}>
-      <View aria-hidden style={styles.content}>
+      {isLargeText && <StackedLabel label={label} hasError={hasError} />}
+      <View aria-hidden style={[styles.content, isLargeText && styles.stackedContent]}>
         <View
           style={[
             StyleSheet.absoluteFill,
@@ -34,24 +40,18 @@ export default function PickerFrame({ label, text, icon, hasError, children }: P
             hasError && styles.invalid,
           ]}
         />
-        {text !== '' && (
-          <Typography
-            variant="caption"
-            color={labelColor}
-            numberOfLines={1}
-            maxFontSizeMultiplier={maxFontScales.fieldLabel}
-            style={styles.label}
-          >
+        {text !== '' && !isLargeText && (
+          <Typography variant="caption" color={labelColor} numberOfLines={1} style={styles.label}>
             {label}
           </Typography>
         )}
         <Typography
           variant="bodyLarge"
           color={text ? 'text' : labelColor}
-          maxFontSizeMultiplier={text ? maxFontScales.fieldValue : maxFontScales.fieldLabel}
+          maxFontSizeMultiplier={maxFontScales.fieldValue}
           style={layout.fill}
         >
-          {text || label}
+          {text || placeholder}
         </Typography>
         <GlyphIcon name={icon} color={labelColor} />
       </View>
@@ -69,6 +69,11 @@ const styles = StyleSheet.create({
     marginTop: OUTLINE_TOP,
     padding: spacing.md,
     paddingLeft: spacing.lg,
+  },
+  stackedContent: {
+    minHeight: STACKED_OUTLINE_HEIGHT,
+    marginTop: spacing.xs,
+    paddingVertical: spacing.xs,
   },
   outline: { borderWidth: 1, borderColor: colors.fieldBorder, borderRadius: radii.field },
   focused: { borderWidth: 2, borderColor: colors.primary },

@@ -2,7 +2,6 @@ import { useContext, useRef, useState, type ReactNode } from 'react';
 import {
   Platform,
   StyleSheet,
-  Text,
   useWindowDimensions,
   type TextInput as NativeTextInput,
   type TextInputProps,
@@ -13,7 +12,9 @@ import { validateInputLength } from '../../rules/validation';
 import { maxFontScales, radii, spacing } from '../../theme/tokens';
 import { FormBodyContext } from '../forms/FormBodyContext';
 import type { FieldBinding } from '../forms/formTypes';
+import { useIsLargeText } from '../useIsLargeText';
 import FieldFrame, { type FieldNotes } from './FieldFrame';
+import StackedLabel from './StackedLabel';
 
 const LINE_HEIGHT = 22;
 /** Makes a multiline input with one line as tall as a single-line input. */
@@ -23,7 +24,13 @@ const MAX_MULTILINE_HEIGHT = 240;
 
 type InputProps = Pick<
   TextInputProps,
-  'autoCapitalize' | 'autoComplete' | 'autoCorrect' | 'autoFocus' | 'inputMode' | 'onSubmitEditing'
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'autoCorrect'
+  | 'autoFocus'
+  | 'inputMode'
+  | 'onLayout'
+  | 'onSubmitEditing'
 >;
 
 export interface TextFieldProps extends FieldBinding<string>, FieldNotes, InputProps {
@@ -34,6 +41,7 @@ export interface TextFieldProps extends FieldBinding<string>, FieldNotes, InputP
   lineCount?: number;
   prefix?: string;
   suffix?: string;
+  maxValueFontScale?: number;
 }
 
 export default function TextField({
@@ -51,11 +59,13 @@ export default function TextField({
   lineCount,
   prefix,
   suffix,
+  maxValueFontScale = maxFontScales.fieldValue,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const formBody = useContext(FormBodyContext);
   const inputRef = useRef<NativeTextInput>(null);
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [lengthError, setLengthError] = useState<string>();
   const error = lengthError ?? validationError;
   const isMultiline = lineCount !== undefined;
@@ -88,11 +98,12 @@ export default function TextField({
       hint={hint}
       onFocusRequest={() => inputRef.current?.focus()}
     >
+      {isLargeText && <StackedLabel label={label} hasError={error !== undefined} />}
       <TextInput
         ref={inputRef}
         mode="outlined"
-        label={<Text maxFontSizeMultiplier={maxFontScales.fieldLabel}>{label}</Text>}
-        maxFontSizeMultiplier={maxFontScales.fieldValue}
+        label={isLargeText ? undefined : label}
+        maxFontSizeMultiplier={maxValueFontScale}
         aria-label={accessibilityLabel}
         aria-invalid={error !== undefined}
         accessibilityHint={error ?? warning ?? hint}

@@ -1,5 +1,5 @@
 import { useMemo, useRef, type ElementType, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import NoticeBanner from '../feedback/NoticeBanner';
 import { FormBodyContext, type FormBodyApi } from './FormBodyContext';
@@ -27,6 +27,8 @@ export default function FormBody({
 }: Props): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  // Keeps the label above a focused input in view.
+  const scrollMargin = spacing.xl * useWindowDimensions().fontScale;
 
   const api = useMemo<FormBodyApi>(
     () => ({
@@ -34,11 +36,11 @@ export default function FormBody({
       scrollToField: (field) => {
         if (!contentRef.current) return;
         field.measureLayout(contentRef.current, (_left, top) => {
-          scrollRef.current?.scrollTo({ y: top < FIRST_FIELD_MAX_TOP ? 0 : top - spacing.xl });
+          scrollRef.current?.scrollTo({ y: top < FIRST_FIELD_MAX_TOP ? 0 : top - scrollMargin });
         });
       },
     }),
-    [renderInput],
+    [renderInput, scrollMargin],
   );
 
   return (

@@ -8,6 +8,7 @@ import {
 import type { FieldErrors } from '../../rules/forms/formResult';
 import type { BudgetFilter } from '../../rules/records';
 import AmountField from '../fields/AmountField';
+import { getAmountFieldWidth } from '../fields/amountFieldSize';
 import CurrencyField from '../fields/CurrencyField';
 import FieldRow from '../fields/FieldRow';
 import { useLocale } from '../LocaleContext';
@@ -28,6 +29,7 @@ export default function BudgetFilterFields({
 }: Props): ReactNode {
   const locale = useLocale();
   const [values, setValues] = useState(() => createBudgetFilterValues(initialBudget, locale));
+  const format = { locale, currency: values.currency };
 
   function updateValues(patch: Partial<BudgetFilterValues>): void {
     const nextValues = { ...values, ...patch };
@@ -37,7 +39,7 @@ export default function BudgetFilterFields({
 
   return (
     <>
-      <FieldRow>
+      <FieldRow fieldWidth={getAmountFieldWidth([values.min, values.max], format)}>
         <AmountField
           label="Budget from"
           currency={values.currency}

@@ -4,6 +4,7 @@ import { DURATION_UNIT_LABELS } from '../../rules/labels';
 import { LIMITS } from '../../rules/limits';
 import { DURATION_UNITS } from '../../rules/records';
 import AmountField from '../fields/AmountField';
+import { getAmountFieldWidth } from '../fields/amountFieldSize';
 import ChipListField from '../fields/ChipListField';
 import CurrencyField from '../fields/CurrencyField';
 import FieldRow from '../fields/FieldRow';
@@ -11,6 +12,7 @@ import SelectField from '../fields/SelectField';
 import SwitchField from '../fields/SwitchField';
 import TextField from '../fields/TextField';
 import type { FormFields } from '../forms/formTypes';
+import { useLocale } from '../LocaleContext';
 import { createOptions } from '../ui/options';
 import { CATEGORY_OPTIONS } from './categories';
 
@@ -30,6 +32,7 @@ export default function GigFormFields({
   tagSuggestions,
 }: Props): ReactNode {
   const { currency } = values;
+  const format = { locale: useLocale(), currency };
   const showsLocation = !values.isRemote || values.location !== '';
   return (
     <>
@@ -40,7 +43,7 @@ export default function GigFormFields({
         {...bindField('client', 'budgetMin')}
       />
       <SelectField label="Category" options={CATEGORY_OPTIONS} {...bindField('category')} />
-      <FieldRow>
+      <FieldRow fieldWidth={getAmountFieldWidth([values.budgetMin, values.budgetMax], format)}>
         <AmountField
           label="Budget minimum"
           currency={currency}

@@ -16,7 +16,7 @@ export default function ScreenHeader({ title, onBack, actions }: Props): ReactNo
   return (
     <View style={[layout.centeredColumn, styles.header, !onBack && styles.tabHeader]}>
       {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
-      <View style={layout.fill}>
+      <View style={styles.title}>
         {title !== undefined && (
           <Typography role="heading" variant={onBack ? 'title' : 'display'}>
             {title}
@@ -36,5 +36,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: spacing.xs,
   },
+  title: { flex: 1, paddingVertical: spacing.xs },
   tabHeader: { minHeight: 64, paddingLeft: spacing.lg, paddingTop: spacing.sm },
 });

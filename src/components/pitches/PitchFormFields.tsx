@@ -10,6 +10,7 @@ import { truncateText } from '../../rules/text';
 import { validateText } from '../../rules/validation';
 import { layout } from '../../theme/layout';
 import AmountField from '../fields/AmountField';
+import { getAmountFieldWidth } from '../fields/amountFieldSize';
 import DateField from '../fields/DateField';
 import FieldRow from '../fields/FieldRow';
 import SegmentedField from '../fields/SegmentedField';
@@ -61,7 +62,7 @@ export default function PitchFormFields({
         autoCapitalize="words"
         {...bindField('applicantName', 'price')}
       />
-      <FieldRow>
+      <FieldRow fieldWidth={getAmountFieldWidth([values.price], format)}>
         <AmountField
           label="Proposed price"
           currency={format.currency}

@@ -6,6 +6,7 @@ import { validateMilestoneRow } from '../../rules/forms/termsForm';
 import { getFirstError } from '../../rules/validation';
 import { colors, spacing } from '../../theme/tokens';
 import AmountField from '../fields/AmountField';
+import { getAmountFieldWidth } from '../fields/amountFieldSize';
 import DateField from '../fields/DateField';
 import FieldFrame from '../fields/FieldFrame';
 import FieldRow from '../fields/FieldRow';
@@ -69,7 +70,7 @@ export default function MilestoneRowEditor({
             autoFocus={row.values.title === ''}
             {...bindField('title')}
           />
-          <FieldRow>
+          <FieldRow fieldWidth={getAmountFieldWidth([row.values.amount], format)}>
             <AmountField
               label="Amount"
               accessibilityLabel="Milestone amount"

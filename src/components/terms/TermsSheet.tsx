@@ -4,7 +4,9 @@ import type { TermsContext, TermsFormValues } from '../../rules/forms/termsForm'
 import { getDeadlineWarning, type DeadlineSuggestion } from '../../rules/forms/termsGuidance';
 import type { CurrencyCode } from '../../rules/records';
 import { layout } from '../../theme/layout';
+import LiveCaption from '../feedback/LiveCaption';
 import AmountField from '../fields/AmountField';
+import { getAmountFieldWidth } from '../fields/amountFieldSize';
 import DateField from '../fields/DateField';
 import FieldRow from '../fields/FieldRow';
 import TextField from '../fields/TextField';
@@ -45,11 +47,7 @@ export default function TermsSheet({
   const footer = (
     <>
       {errorSummary !== undefined && (
-        <View aria-live="polite" collapsable={false}>
-          <Typography variant="caption" color="muted" style={styles.errorSummary}>
-            {errorSummary}
-          </Typography>
-        </View>
+        <LiveCaption text={errorSummary} style={styles.errorSummary} />
       )}
       <FormFooter
         form={form}
@@ -72,7 +70,7 @@ export default function TermsSheet({
       )}
       <TextField label="Scope" lineCount={2} {...bindField('scope')} />
       <View style={layout.tightStack}>
-        <FieldRow>
+        <FieldRow fieldWidth={getAmountFieldWidth([values.amount], context.format)}>
           <AmountField
             label="Agreed amount"
             currency={context.format.currency}

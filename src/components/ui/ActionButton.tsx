@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, spacing, tones, type ColorName } from '../../theme/tokens';
+import { useIsLargeText } from '../useIsLargeText';
 import GlyphIcon, { type IconName } from './GlyphIcon';
 import TouchTarget from './TouchTarget';
 import Typography from './Typography';
@@ -22,6 +23,7 @@ interface Props {
   /** Defaults to `label`. The action of a list row also names the row. */
   accessibilityLabel?: string;
   variant?: Variant;
+  /** Omitted with large text, where it would make the label wrap. */
   icon?: IconName;
   isCompact?: boolean;
   /** Removes the padding, so that a text button aligns with the page margin. */
@@ -44,6 +46,7 @@ export default function ActionButton({
   style,
 }: Props): ReactNode {
   const { foreground, background } = isDisabled ? tones.neutral : PALETTES[variant];
+  const showsIcon = !useIsLargeText() && !isBusy;
   return (
     <TouchTarget
       aria-label={accessibilityLabel}
@@ -59,7 +62,7 @@ export default function ActionButton({
       ]}
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
-      {icon && !isBusy && <GlyphIcon name={icon} color={foreground} size={isCompact ? 18 : 20} />}
+      {icon && showsIcon && <GlyphIcon name={icon} color={foreground} size={isCompact ? 18 : 20} />}
       <Typography variant={isCompact ? 'label' : 'heading'} color={foreground} style={styles.label}>
         {label}
       </Typography>

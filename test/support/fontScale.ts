@@ -1,0 +1,9 @@
+import { Dimensions } from 'react-native';
+
+/** Sets the system text size. Call it before rendering. */
+export function setFontScale(fontScale: number) {
+  Dimensions.set({
+    window: { ...Dimensions.get('window'), fontScale },
+    screen: Dimensions.get('screen'),
+  });
+}
