@@ -11,6 +11,7 @@ import { createLocalBilling } from './localBilling';
 import { createMemoryStorage } from './memoryStorage';
 import { createSampleWorkspace } from './sampleWorkspace';
 import type { DevSettings } from './settings';
+import { UNRESPONSIVE_BILLING } from './unresponsiveBilling';
 
 type Seed = Exclude<DevSettings['workspace'], 'empty'>;
 
@@ -48,11 +49,12 @@ export async function createDevServices(
   settings: DevSettings,
 ): Promise<Services> {
   const storage = settings.storage === 'memory' ? createMemoryStorage() : deviceServices.storage;
-  const billing =
-    settings.billing === 'local'
-      ? createLocalBilling(deviceServices.clock, () => readCachedEntitlement(storage))
-      : null;
-  const services = { ...deviceServices, storage, billing };
+  const billingBySetting = {
+    local: createLocalBilling(deviceServices.clock, () => readCachedEntitlement(storage)),
+    none: null,
+    unresponsive: UNRESPONSIVE_BILLING,
+  };
+  const services = { ...deviceServices, storage, billing: billingBySetting[settings.billing] };
 
   if (settings.workspace !== 'empty') await seedEmptyStorage(services, settings.workspace);
   return services;

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { createDeviceServices } from '../src/device/deviceServices';
 import type { Services } from '../src/services/Services';
+import { enableFontScaleOverride } from './browserFontScale';
 import DevApp from './DevApp';
 import { createDevServices } from './devServices';
 import { parseSettings } from './settings';
@@ -23,6 +24,8 @@ async function loadServices(): Promise<Services> {
   performance.measure('seeding', { start, end: performance.now() });
   return services;
 }
+
+if (Platform.OS === 'web') enableFontScaleOverride();
 
 const servicesPromise = loadServices();
 

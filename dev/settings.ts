@@ -1,5 +1,5 @@
 export interface DevSettings {
-  billing: 'local' | 'none';
+  billing: 'local' | 'none' | 'unresponsive';
   storage: 'device' | 'memory';
   /** The seed for empty storage. A number is the gig count of a generated workspace. */
   workspace: 'empty' | 'sample' | number;
@@ -44,7 +44,11 @@ export function parseSettings(
   }
 
   return {
-    billing: parseChoice('billing', getValue('billing', 'local'), ['local', 'none']),
+    billing: parseChoice('billing', getValue('billing', 'local'), [
+      'local',
+      'none',
+      'unresponsive',
+    ]),
     storage: parseChoice('storage', getValue('storage', 'device'), ['device', 'memory']),
     workspace: parseWorkspaceSetting(getValue('workspace', 'empty')),
   };

@@ -19,7 +19,7 @@ test('prefers a URL parameter to the environment', () => {
 });
 
 test.each([
-  ['billing', 'store', 'local or none'],
+  ['billing', 'store', 'local or none or unresponsive'],
   ['storage', 'disk', 'device or memory'],
   ['workspace', '1e3', 'empty, sample or a gig count from 0 to 100000'],
   ['workspace', '100001', 'empty, sample or a gig count from 0 to 100000'],

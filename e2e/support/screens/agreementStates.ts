@@ -37,7 +37,20 @@ export const AGREEMENT_STATES: Record<string, ScreenState> = {
   'agreement-detail': { steps: OPEN_DETAIL, expectedText: 'Terms' },
   'agreement-detail-milestones': {
     steps: [...OPEN_DETAIL, scrollToHeading('Milestones')],
-    expectedText: 'Add milestone',
+    expectedText: /^Proofread/,
+  },
+  'agreement-detail-messages': {
+    steps: OPEN_DETAIL,
+    expectedText: /^Figures added/,
+  },
+  'agreement-detail-cancelled': {
+    steps: [
+      ...OPEN_DETAIL,
+      tapButton('Cancel agreement'),
+      (page) => page.getByRole('dialog').getByRole('button', { name: 'Cancel agreement' }).click(),
+      scrollToHeading('Grant report edit'),
+    ],
+    expectedText: 'Agreement cancelled',
   },
   'agreement-detail-completed': {
     steps: [openGig('Shop shelving'), tapControl('button', 'View agreement')],

@@ -1,7 +1,7 @@
 import { LIMITS, type Bounds } from '../../../src/rules/limits';
 import type { Workspace } from '../../../src/rules/workspace';
 
-const MAX_AMOUNT = '999999999999.99';
+export const MAX_AMOUNT = '999999999999.99';
 /** A sample agreement has at most three milestones, whose sum must not exceed `MAX_AMOUNT`. */
 const THIRD_OF_MAX_AMOUNT = '333333333333.33';
 /** Starts with one word that is wider than a phone. */

@@ -1,17 +1,25 @@
 import { serializeExport } from '../../../src/storage/exportFile';
-import { buildAgreedWorkspace, NOW } from '../../../test/support/builders';
+import { buildAgreedWorkspace, NOW, PREMIUM_ENTITLEMENT } from '../../../test/support/builders';
 import { getEmptyWorkspaceOptions, getFreePlanOptions } from './launchOptions';
-import type { ScreenState } from './screenState';
+import { waitForAnimations, type ScreenState } from './screenState';
 import {
+  failDownloads,
   importFile,
   openGig,
-  scrollToHeading,
   suspendSaves,
   tapButton,
   tapControl,
   tapTab,
   typeText,
 } from './steps';
+
+const EXPORT_TEXT = serializeExport(buildAgreedWorkspace(), NOW);
+const LAPSED_ENTITLEMENT = {
+  ...PREMIUM_ENTITLEMENT,
+  premiumActive: false,
+  expiresAt: '2026-12-20T12:00:00.000Z',
+  willRenew: false,
+};
 
 const OPEN_PROFILE = tapTab('Profile');
 const OPEN_PREMIUM = [OPEN_PROFILE, tapButton('Get Premium')];
@@ -24,12 +32,33 @@ export const PROFILE_STATES: Record<string, ScreenState> = {
     expectedText: /^No payment links yet/,
   },
   'profile-import-dialog': {
-    steps: [OPEN_PROFILE, importFile(serializeExport(buildAgreedWorkspace(), NOW))],
+    steps: [OPEN_PROFILE, importFile(EXPORT_TEXT)],
     expectedText: 'Import this file?',
   },
   'profile-import-failed': {
-    steps: [OPEN_PROFILE, importFile('{'), scrollToHeading('Your data')],
+    steps: [OPEN_PROFILE, importFile('{')],
     expectedText: 'Nothing was imported',
+  },
+  'profile-import-nothing-new': {
+    getLaunchOptions: () => ({ workspace: buildAgreedWorkspace() }),
+    steps: [OPEN_PROFILE, importFile(EXPORT_TEXT)],
+    expectedText: 'Nothing new to import',
+  },
+  'profile-export-failed': {
+    steps: [OPEN_PROFILE, failDownloads, tapButton('Export')],
+    expectedText: 'Nothing was exported',
+  },
+  'profile-plan-lapsed': {
+    getLaunchOptions: (workspace) => ({
+      workspace: { ...workspace, entitlement: LAPSED_ENTITLEMENT },
+    }),
+    steps: [OPEN_PROFILE],
+    expectedText: /^Your Premium ended/,
+  },
+  'profile-restore-busy': {
+    getLaunchOptions: () => ({ settings: { billing: 'unresponsive' } }),
+    steps: [OPEN_PROFILE, tapButton('Restore Purchases')],
+    expectedText: 'Restore Purchases',
   },
   'profile-offline-toast': {
     getLaunchOptions: () => ({ isOnline: false }),
@@ -48,6 +77,7 @@ export const PROFILE_STATES: Record<string, ScreenState> = {
     steps: [
       OPEN_PROFILE,
       tapButton('Add link'),
+      waitForAnimations,
       typeText('URL', 'http://pay.example'),
       tapControl('button', 'Save'),
     ],
@@ -58,6 +88,14 @@ export const PROFILE_STATES: Record<string, ScreenState> = {
     expectedText: 'Backups are up to you',
   },
   premium: { getLaunchOptions: getFreePlanOptions, steps: OPEN_PREMIUM, expectedText: /4\.99/ },
+  'premium-loading': {
+    getLaunchOptions: (workspace) => ({
+      ...getFreePlanOptions(workspace),
+      settings: { billing: 'unresponsive' },
+    }),
+    steps: OPEN_PREMIUM,
+    expectedText: 'Loading prices…',
+  },
   'premium-gig-limit': {
     getLaunchOptions: getFreePlanOptions,
     steps: [openGig('Loyalty cards'), tapButton('Publish')],

@@ -9,7 +9,7 @@ export interface ScreenState {
   /** Overrides the launch options. The parameter is the workspace that is launched by default. */
   getLaunchOptions?: (workspace: Workspace) => LaunchOptions;
   steps: Step[];
-  /** Visible once the state is reached. */
+  /** Visible once the state is reached. A screenshot is scrolled to show it. */
   expectedText: string | RegExp;
 }
 
@@ -25,4 +25,11 @@ export async function openScreenState(page: Page, state: ScreenState, workspace:
   for (const runStep of state.steps) await runStep(page);
   await expect(getVisibleText(page, state.expectedText).first()).toBeVisible();
   await waitForAnimations(page);
+}
+
+/** Does nothing if the text is already in view, or was in a toast that has timed out. */
+export function scrollToExpectedText(page: Page, { expectedText }: ScreenState) {
+  return getVisibleText(page, expectedText).evaluateAll((nodes) =>
+    nodes.at(-1)?.scrollIntoViewIfNeeded(),
+  );
 }

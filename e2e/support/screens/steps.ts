@@ -1,6 +1,7 @@
 import { INDEX_KEY } from '../../../src/storage/keys';
 import { copyText, fillField, getButton, openTab, pressButton } from '../controls';
 import { chooseImportFile } from '../flows';
+import { getChip } from '../gigList';
 import type { Step } from './screenState';
 
 /** Matches the start of the name, because the longest workspace appends to every text. */
@@ -8,8 +9,12 @@ export function tapButton(namePrefix: string): Step {
   return (page) => pressButton(page, new RegExp(`^${namePrefix}`));
 }
 
-export function tapControl(role: 'button' | 'checkbox' | 'radio', name: string): Step {
+export function tapControl(role: 'button' | 'checkbox' | 'radio' | 'switch', name: string): Step {
   return (page) => page.getByRole(role, { name, exact: true }).click();
+}
+
+export function tapChip(label: string): Step {
+  return (page) => getChip(page, label).click();
 }
 
 export function tapCard(title: string): Step {
@@ -57,6 +62,28 @@ export const failStorageWrites: Step = (page) =>
   page.evaluate(() => {
     Storage.prototype.setItem = () => {
       throw new DOMException('The quota is exceeded.', 'QuotaExceededError');
+    };
+  });
+
+/** Makes the next render of an amount throw, and drops React's log of that one error. */
+export const failNumberFormatting: Step = (page) =>
+  page.evaluate(() => {
+    const injectedError = new Error('Intl.NumberFormat.format is disabled by the test.');
+    const logError = console.error;
+    console.error = (...values) => {
+      if (!values.includes(injectedError)) logError(...values);
+    };
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+      get: () => {
+        throw injectedError;
+      },
+    });
+  });
+
+export const failDownloads: Step = (page) =>
+  page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('URL.createObjectURL is disabled by the test.');
     };
   });
 
