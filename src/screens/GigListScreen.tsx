@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import GigFilterBar from '../components/gigList/GigFilterBar';
 import GigFiltersDialog from '../components/gigList/GigFiltersDialog';
@@ -27,6 +27,8 @@ import SavedSearchesDialog from './SavedSearchesDialog';
 export default function GigListScreen({ navigation, route }: TabScreenProps<'Gigs'>): ReactNode {
   const { criteria, replaceCriteria, setQuery, setFilters, setOrder } = useGigCriteria();
   const results = useGigResults(criteria);
+  // The rows are painted first, and fast typing skips the counts of the intermediate queries.
+  const chipCounts = useDeferredValue(results);
   const searchFocus = useSearchFocus();
   const profile = useProfile();
   const gigs = useWorkspace((workspace) => workspace.gigs);
@@ -86,7 +88,7 @@ export default function GigListScreen({ navigation, route }: TabScreenProps<'Gig
           />
         )}
         {isQueryValid && !isCompact && (
-          <GigFilterBar filters={criteria.filters} counts={results} onChange={setFilters} />
+          <GigFilterBar filters={criteria.filters} counts={chipCounts} onChange={setFilters} />
         )}
         {isQueryValid && (
           <ResultSummaryBar

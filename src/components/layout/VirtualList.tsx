@@ -5,6 +5,8 @@ import ListVisibility from './ListVisibility';
 
 /** FlashList's default anchoring jumps to the middle of the list when the data is filtered. */
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** FlashList's default on phones. Its web default renders twice as many rows outside the viewport. */
+const DRAW_DISTANCE = 250;
 
 interface Props<Item> extends FlashListProps<Item> {
   ref?: RefObject<FlashListRef<Item> | null>;
@@ -19,6 +21,7 @@ export default function VirtualList<Item>({ ref, ...props }: Props<Item>): React
       <FlashList
         ref={listRef}
         CellRendererComponent={ListCell}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         {...props}
