@@ -3,6 +3,7 @@ import { buildGig, buildWorkspace } from '../support/builders';
 import { failWrites } from '../support/failWrites';
 import { fillField, pressButton } from '../support/interactions';
 import { openGigDetail } from '../support/openGigDetail';
+import { renderApp } from '../support/renderApp';
 import { delayWrites } from '../support/slowStorage';
 import { openAcceptSheet, selectRequiredTerms } from '../support/termsSheet';
 
@@ -38,6 +39,17 @@ describe('during a save', () => {
     await fillField('Agreed amount', '4500');
 
     expect(screen.getByLabelText('Agreed amount')).toHaveDisplayValue('450');
+  });
+
+  test('the saved search form shows only the name that it saves', async () => {
+    const { services } = await renderApp({ workspace: buildWorkspace({ gigs: [buildGig()] }) });
+    delayWrites(services.storage);
+    await pressButton('Saved searches');
+    await fillField('Name this search', 'Logos');
+    await pressButton('Save search');
+    await fillField('Name this search', 'Logos and signs');
+
+    expect(screen.getByLabelText('Name this search')).toHaveDisplayValue('Logos');
   });
 
   test('an input stays editable, so that Android keeps the keyboard open', async () => {

@@ -17,6 +17,7 @@ export default function SaveSearchForm({ description, onSave, onSaved }: Props):
   const [isSaving, setIsSaving] = useState(false);
 
   function changeName(text: string): void {
+    if (isSaving) return;
     setName(text);
     setError(undefined);
   }
