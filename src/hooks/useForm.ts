@@ -16,6 +16,8 @@ interface FormOptions<Values, Output> {
   parse: (values: Values) => FormResult<Values, Output>;
   /** When set, unsaved input survives navigation and process termination. */
   draftKey?: FormDraftKey;
+  /** The values of read-only fields, which a restored form draft cannot change. */
+  readOnlyValues?: Partial<Values>;
   /** Shows every error from the start, instead of after a blur or a submit. */
   showsAllErrors?: boolean;
 }
@@ -41,11 +43,13 @@ export function useForm<Values extends object, Output>({
   initialValues,
   parse,
   draftKey,
+  readOnlyValues,
   showsAllErrors = false,
 }: FormOptions<Values, Output>): Form<Values, Output> {
   const { values, changes, isDraftRestored, setValues, resetValues, markSaved } = useFormValues(
     initialValues,
     draftKey,
+    readOnlyValues,
   );
   const [fieldHandles] = useState(() => new Map<keyof Values, FieldHandle | null>());
   const [touchedNames, setTouchedNames] = useState<ReadonlySet<keyof Values>>(new Set());

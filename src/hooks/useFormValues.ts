@@ -46,10 +46,12 @@ function hasKeys(object: object): boolean {
 export function useFormValues<Values extends object>(
   initialValues: Values,
   draftKey: FormDraftKey | undefined,
+  readOnlyValues: Partial<Values> | undefined,
 ): FormValues<Values> {
   const { formDrafts } = useRuntime();
   const [{ changes, isDraftRestored, isSaved }, setState] = useState<State<Values>>(() => {
-    const draft = pickChanges(draftKey && formDrafts.get(draftKey), initialValues);
+    const storedDraft = pickChanges(draftKey && formDrafts.get(draftKey), initialValues);
+    const draft = pickChanges({ ...storedDraft, ...readOnlyValues }, initialValues);
     return { changes: draft, isDraftRestored: hasKeys(draft), isSaved: false };
   });
 

@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { FORM_DRAFT_KEY_PREFIX } from '../../src/storage/keys';
-import { buildAgreedWorkspace, buildGig, buildPitch, buildWorkspace } from '../support/builders';
+import {
+  buildAgreedWorkspace,
+  buildGig,
+  buildPitch,
+  buildPitchedWorkspace,
+  buildWorkspace,
+} from '../support/builders';
 import { fillField, pressButton, selectOption } from '../support/interactions';
 import { openGigDetail, pressGigMenuItem } from '../support/openGigDetail';
+import { selectRequiredTerms } from '../support/termsSheet';
 
 async function openGigEditor(...parameters: Parameters<typeof openGigDetail>) {
   const app = await openGigDetail(...parameters);
@@ -64,6 +71,20 @@ describe('a currency change', () => {
 
     expect(screen.getByText(/its currency is fixed/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Currency')).toBeNull();
+  });
+
+  test('is left out of a form draft that is restored after the terms are agreed', async () => {
+    const { readGig } = await openGigEditor(buildPitchedWorkspace());
+    await fillField('Title', 'Logo and menu boards');
+    await selectOption('Currency', 'EUR');
+    await pressButton('Back');
+    await pressButton('Accept Fern Studio');
+    await selectRequiredTerms();
+    await pressButton('Confirm');
+    await pressButton('Edit');
+    await pressButton('Save');
+
+    expect(await readGig()).toMatchObject({ title: 'Logo and menu boards', currency: 'USD' });
   });
 });
 
