@@ -3,6 +3,7 @@ import { findIntegrityError } from './integrity';
 import { appendLinks } from './profile/linkOrder';
 import type { Id } from './records';
 import { createFailure, createSuccess, type Rule } from './rule';
+import { selectGigs } from './selectGigs';
 import type { RecordCollections, Workspace } from './workspace';
 
 /** The part of a workspace that an export file holds. */
@@ -59,18 +60,9 @@ function selectProfile(workspace: Workspace, records: ExportedRecords): Workspac
 }
 
 function selectNewRecords(workspace: Workspace, records: ExportedRecords): RecordCollections {
-  const gigs = omitExisting(records.gigs, workspace.gigs);
-  const gigIds = collectIds(gigs);
-  const agreements = records.agreements.filter(({ gigId }) => gigIds.has(gigId));
-  const agreementIds = collectIds(agreements);
   return {
     paymentLinks: omitExisting(records.paymentLinks, workspace.paymentLinks),
-    gigs,
-    pitches: records.pitches.filter(({ gigId }) => gigIds.has(gigId)),
-    agreements,
-    milestones: records.milestones.filter(({ agreementId }) => agreementIds.has(agreementId)),
-    messages: records.messages.filter(({ agreementId }) => agreementIds.has(agreementId)),
-    coachDismissals: records.coachDismissals.filter(({ gigId }) => gigIds.has(gigId)),
+    ...selectGigs(records, omitExisting(records.gigs, workspace.gigs)),
     savedSearches: omitExisting(records.savedSearches, workspace.savedSearches),
   };
 }

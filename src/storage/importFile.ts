@@ -7,8 +7,7 @@ import { isJsonObject, parseJson, type JsonObject } from './json';
 import { FORMAT_VERSION } from './workspaceSchema';
 
 /** `message` is the user-facing cause. */
-export type ImportFileResult =
-  { ok: true; records: ExportedRecords } | { ok: false; message: string };
+type ImportFileResult = { ok: true; records: ExportedRecords } | { ok: false; message: string };
 
 /** Reads and validates a whole export file. Never rejects. */
 export async function readImportFile(file: PickedFile): Promise<ImportFileResult> {

@@ -18,7 +18,7 @@ export const FORMAT_VERSION = 1;
 
 export type CollectionName = keyof Workspace;
 
-export type RecordOf<Name extends CollectionName> = Workspace[Name] extends readonly (infer Item)[]
+type RecordOf<Name extends CollectionName> = Workspace[Name] extends readonly (infer Item)[]
   ? Item
   : NonNullable<Workspace[Name]>;
 
