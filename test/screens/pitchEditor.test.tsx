@@ -115,6 +115,29 @@ describe('pasting', () => {
     ]);
   });
 
+  test('another pitch replaces a pasted one that was restored from a form draft', async () => {
+    const { pasteText } = await openEditor();
+    await pasteText(FERN_PITCH);
+    await pressButton('Back');
+    await pressButton('Add pitch');
+    await pasteText('$380, 5 days');
+
+    expect(['Applicant name', 'Proposed price', 'Message'].map(getFieldText)).toEqual([
+      '',
+      '380',
+      '$380, 5 days',
+    ]);
+  });
+
+  test('another pitch replaces the fields of one whose message was cleared', async () => {
+    const { pasteText } = await openEditor();
+    await pasteText(FERN_PITCH);
+    await fillField('Message', '');
+    await pasteText('$380, 5 days');
+
+    expect(['Applicant name', 'Proposed price'].map(getFieldText)).toEqual(['', '380']);
+  });
+
   test('offers other amounts as chips', async () => {
     const { pasteText } = await openEditor();
     await pasteText(FERN_PITCH);

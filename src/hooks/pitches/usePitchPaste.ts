@@ -34,14 +34,14 @@ export function usePitchPaste(
 
   function fillFromMessage(message: string): void {
     if (isSubmitting) return;
-    const nextPaste = createPitchPaste(message, values, paste, format);
-    setValues({ ...nextPaste.patch, message });
+    const nextPaste = createPitchPaste(message, values, format);
+    setValues({ ...nextPaste.patch, message, pastedValues: nextPaste.patch });
     setPaste(nextPaste);
   }
 
   // The user can type while the clipboard permission prompt is open.
   const pasteText = useLatestCallback((text: string) => {
-    const message = mergeClipboardText(text, values, paste);
+    const message = mergeClipboardText(text, values);
     const error = text.trim() === '' ? EMPTY_CLIPBOARD_MESSAGE : validateInputLength(message);
     if (error) showToast({ message: error, isError: true });
     else fillFromMessage(message);

@@ -6,6 +6,10 @@ import type { CalendarDate, PitchDirection, PitchFields, Timestamp } from '../re
 import { formatOptionalAmount, parseOptionalAmount } from './amountInput';
 import { createFormResult, type FormResult } from './formResult';
 
+export type PastedValues = Partial<
+  Record<'applicantName' | 'price' | 'days' | 'message' | 'contactNote', string>
+>;
+
 export interface PitchFormValues {
   direction: PitchDirection;
   applicantName: string;
@@ -15,6 +19,8 @@ export interface PitchFormValues {
   contactNote: string;
   receivedDate: CalendarDate;
   privateNote: string;
+  /** What the last paste filled. It is a form value so that a form draft retains it. */
+  pastedValues: PastedValues;
 }
 
 interface PitchFormContext {
@@ -34,6 +40,7 @@ export function createPitchFormValues({ pitch, format, now }: PitchFormContext):
     contactNote: pitch?.contactNote ?? '',
     receivedDate: getLocalDate(pitch?.receivedAt ?? now),
     privateNote: pitch?.privateNote ?? '',
+    pastedValues: {},
   };
 }
 

@@ -2,7 +2,7 @@ import type { MoneyFormat } from '../money';
 import { readPitchText, type PitchTextReading } from '../pitchText';
 import { formatList } from '../englishText';
 import { formatOptionalAmount } from './amountInput';
-import type { PitchFormValues } from './pitchForm';
+import type { PastedValues, PitchFormValues } from './pitchForm';
 
 const FILLABLE_FIELDS = [
   { name: 'applicantName', label: 'name' },
@@ -14,41 +14,30 @@ const FILLABLE_FIELDS = [
 export interface PitchPaste {
   reading: PitchTextReading;
   /** A value or a blank for each field that held no typed text. */
-  patch: Partial<PitchFormValues>;
+  patch: PastedValues;
 }
 
-/** A field is replaceable when it is blank or still holds the value from `previousPaste`. */
-function isReplaceable(
-  name: keyof PitchFormValues,
-  values: PitchFormValues,
-  previousPaste: PitchPaste | undefined,
-): boolean {
-  return values[name].trim() === '' || values[name] === previousPaste?.patch[name];
+/** A field is replaceable when it is blank or still holds the value from the last paste. */
+function isReplaceable(name: keyof PastedValues, values: PitchFormValues): boolean {
+  return values[name].trim() === '' || values[name] === values.pastedValues[name];
 }
 
 /** Replaces an untouched earlier paste with `clipboardText`, or appends it to a typed message. */
-export function mergeClipboardText(
-  clipboardText: string,
-  values: PitchFormValues,
-  previousPaste: PitchPaste | undefined,
-): string {
+export function mergeClipboardText(clipboardText: string, values: PitchFormValues): string {
   const text = clipboardText.replaceAll('\r\n', '\n').trim();
-  return isReplaceable('message', values, previousPaste) ? text : `${values.message}\n\n${text}`;
+  return isReplaceable('message', values) ? text : `${values.message}\n\n${text}`;
 }
 
 export function createPitchPaste(
   message: string,
   values: PitchFormValues,
-  previousPaste: PitchPaste | undefined,
   format: MoneyFormat,
 ): PitchPaste {
   const reading = readPitchText(message, format);
   const texts = { ...reading, price: formatOptionalAmount(reading.price ?? null, format) };
-  const patch: Partial<PitchFormValues> = isReplaceable('message', values, previousPaste)
-    ? { message }
-    : {};
+  const patch: PastedValues = isReplaceable('message', values) ? { message } : {};
   for (const { name } of FILLABLE_FIELDS) {
-    if (isReplaceable(name, values, previousPaste)) patch[name] = String(texts[name] ?? '');
+    if (isReplaceable(name, values)) patch[name] = String(texts[name] ?? '');
   }
   return { reading, patch };
 }
