@@ -141,6 +141,23 @@ describe('updateTerms', () => {
     expect(agreements).toEqual([buildAgreement({ amount: '600' })]);
   });
 
+  test.each([
+    { client: 'Fern Studio', expected: 'Corner Café' },
+    { client: 'Ada', expected: 'Ada' },
+  ])('renaming the counterparty makes client "$client" "$expected"', ({ client, expected }) => {
+    const before = buildAgreedWorkspace({
+      gigs: [buildGig({ status: 'agreed', client })],
+      pitches: [buildPitch({ status: 'accepted', direction: 'mine' })],
+      agreements: [buildAgreement({ counterparty: 'Fern Studio' })],
+    });
+    const { gigs } = applyRule(
+      updateTerms,
+      before,
+      buildInput({ counterparty: 'Corner Café' }, []),
+    );
+    expect(gigs[0].client).toBe(expected);
+  });
+
   test('keeps the identity of unchanged milestones', () => {
     expect(
       applyRule(updateTerms, workspace, buildInput({ amount: '600' }, [existingInput])).milestones,

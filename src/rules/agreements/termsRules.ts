@@ -68,15 +68,22 @@ export const acceptPitch: Rule<TermsInput & { pitchId: Id }, Id> = (workspace, i
   return result.ok ? createSuccess(result.workspace, agreement.id) : result;
 };
 
+/** A gig whose client is the counterparty follows a change of that name. */
 export const updateTerms: Rule<TermsInput & { agreementId: Id }> = (workspace, input, context) => {
   const { agreementId, fields, milestones } = input;
   const lookup = findEditableAgreement(workspace, agreementId);
   if (!lookup.ok) return lookup;
-  const inputError = getFirstError(validateAgreement(fields, lookup.agreement.currency));
+  const { agreement } = lookup;
+  const inputError = getFirstError(validateAgreement(fields, agreement.currency));
   if (inputError) return createFailure('invalid_input', inputError);
+  const gigs = patchItems(
+    workspace.gigs,
+    ({ id, client }) => id === agreement.gigId && client === agreement.counterparty,
+    { client: fields.counterparty },
+  );
   return replaceMilestones(
-    { ...workspace, agreements: patchById(workspace.agreements, agreementId, fields) },
-    { agreement: { ...lookup.agreement, ...fields }, inputs: milestones },
+    { ...workspace, gigs, agreements: patchById(workspace.agreements, agreementId, fields) },
+    { agreement: { ...agreement, ...fields }, inputs: milestones },
     context,
   );
 };
