@@ -59,8 +59,9 @@ export function formatTermsText(
   locale: string,
 ): string {
   const format = { locale, currency: agreement.currency };
+  const heading = agreement.status === 'cancelled' ? 'Cancelled agreement' : 'Agreed terms';
   return joinParagraphs([
-    joinLines([`Agreed terms: ${gig.title}`, `With: ${agreement.counterparty}`]),
+    joinLines([`${heading}: ${gig.title}`, `With: ${agreement.counterparty}`]),
     joinLines(['Scope:', agreement.scope]),
     joinLines([
       `Amount: ${formatMoney(agreement.amount, format)}`,

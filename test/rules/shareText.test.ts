@@ -52,6 +52,13 @@ test('the terms text lists every term in the currency of the agreement', () => {
   ]);
 });
 
+test('the terms text of a cancelled agreement says that it is cancelled', () => {
+  const agreement = buildAgreement({ status: 'cancelled' });
+  expect(formatTermsText({ gig: buildGig(), agreement, milestones: [] }, 'en-US')).toMatch(
+    /^Cancelled agreement: Logo for a corner café\n/,
+  );
+});
+
 test.each([
   [30, '30% upfront ($135), then $315 on completion'],
   [100, '100% upfront ($450)'],
