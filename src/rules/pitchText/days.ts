@@ -3,6 +3,7 @@ import { normalizeNumberText } from '../numberSeparators';
 import {
   getMatchContext,
   getUniqueValue,
+  hasSeveralParts,
   matchesContext,
   PAST_WORK,
   TOTAL,
@@ -125,6 +126,7 @@ export function readDays(body: string): { days: number | undefined; notes: strin
   const hasEvidence = selected.some(({ context }) => matchesContext(DELIVERY, context));
   if (
     !hasEvidence ||
+    hasSeveralParts(selected.map(({ context }) => context)) ||
     days === undefined ||
     days < LIMITS.pitchDays.min ||
     days > LIMITS.pitchDays.max

@@ -2,6 +2,8 @@
 export interface MatchContext {
   /** From the start of the sentence to the match. */
   sentence: string;
+  /** The offset of the sentence in the text. */
+  sentenceStart: number;
   /** From the start of the clause to the match. */
   before: string;
   /** From the match to the end of the clause. */
@@ -18,6 +20,8 @@ const CONTEXT_LENGTH = 120;
 const SENTENCE_BOUNDARY = /[.!?;] |\n|\b(?:but|however|so)\b/;
 const CLAUSE_BOUNDARY = /, |\) |\b(?:and|then|with)\b| [|•·/] /;
 const PARENTHETICAL_START = /\(| [-–—] /;
+/** Precedes another wording of the same value, as in "two weeks (14 days)". */
+const RESTATEMENT_START = /(?:[(/=]|\bor)$/;
 
 export function getMatchContext(text: string, start: number, end: number): MatchContext {
   const preceding = text.slice(Math.max(0, start - CONTEXT_LENGTH), start).toLowerCase();
@@ -30,6 +34,7 @@ export function getMatchContext(text: string, start: number, end: number): Match
   );
   return {
     sentence: sentence.trim(),
+    sentenceStart: start - sentence.length,
     before: before.trim(),
     after: after.replace(/[.,!?)]+$/, '').trim(),
     isQuestion: following.slice(0, after.length + 1).includes('?'),
@@ -47,6 +52,14 @@ export function matchesContext(pattern: ContextPattern, context: MatchContext): 
 /** Returns the only distinct element of `values`, or undefined if there are none or several. */
 export function getUniqueValue<Value>(values: readonly Value[]): Value | undefined {
   return new Set(values).size === 1 ? values[0] : undefined;
+}
+
+/** Returns whether one sentence has several matches, as in "a logo for $300 and a sign for $300". */
+export function hasSeveralParts(contexts: readonly MatchContext[]): boolean {
+  const sentenceStarts = contexts
+    .filter(({ sentence }) => !RESTATEMENT_START.test(sentence))
+    .map(({ sentenceStart }) => sentenceStart);
+  return new Set(sentenceStarts).size < sentenceStarts.length;
 }
 
 /** An amount or duration that describes earlier work. */

@@ -4,7 +4,7 @@ import { normalizeNumberText } from '../numberSeparators';
 import type { Amount } from '../records';
 import { findAmountMentions, type AmountMention } from './amountMentions';
 import { AMOUNT_KINDS, DEFERRED_QUOTE, OFFER, type AmountKind } from './amountPatterns';
-import { getUniqueValue, matchesContext, TOTAL } from './matchContext';
+import { getUniqueValue, hasSeveralParts, matchesContext, TOTAL } from './matchContext';
 
 export interface OtherAmount {
   amount: Amount;
@@ -57,10 +57,18 @@ function selectPrice(
   const candidates = mentions.filter(({ kind }) => kind === undefined);
   const totals = candidates.filter(({ context }) => matchesContext(TOTAL, context));
   if (totals.length > 0) return getUniqueValue(totals.map(({ amount }) => amount));
+  if (isItemized(candidates)) return undefined;
   const hasOffer = candidates.some(
     ({ context }) => !context.isQuestion && (hasDeliveryTime || matchesContext(OFFER, context)),
   );
   return hasOffer ? getUniqueValue(candidates.map(({ amount }) => amount)) : undefined;
+}
+
+/** Equal amounts are separate items unless a sentence of its own offers the amount as the price. */
+function isItemized(mentions: readonly AmountMention[]): boolean {
+  const contexts = mentions.map(({ context }) => context);
+  const hasOfferSentence = contexts.some(({ sentence }) => OFFER.sentence?.test(sentence));
+  return hasSeveralParts(contexts) || (contexts.length > 1 && !hasOfferSentence);
 }
 
 function listOtherAmounts(

@@ -3,6 +3,7 @@ import { readDays } from '../../../src/rules/pitchText/days';
 test.each([
   ['I require twenty-one days', 21],
   ['Give me a fortnight', 14],
+  ['Ready in two weeks (14 days)', 14],
   ['It would take a week and a half', 11],
   ['Two and a half weeks', 18],
   ['Done in a couple of days', 2],
@@ -30,6 +31,7 @@ test.each([
   ['payment terms', 'Payment is due within 14 days'],
   ['a question', 'Is the event 2 days or just one?'],
   ['phases', "It's 2 weeks of design and 2 weeks of build"],
+  ['two phases of equal length', 'One week for design, one week for build.'],
   ['a lead time before the work', "There is a 3 week lead time, then it's 4 days to build"],
   ['alternatives', 'Basic is 3 days. Premium is 7 days.'],
   ['a list of alternatives', 'Delivery 7, 10 and 14 days respectively'],

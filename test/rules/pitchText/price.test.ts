@@ -4,6 +4,7 @@ const FORMAT = { locale: 'en-US', currency: 'USD' };
 
 test.each([
   ['Bid: 375', '375'],
+  ['Bid: $375\nI can do it for $375.', '375'],
   ['I bill in USD. 3 concepts for $450.', '450'],
   ['hi can do 250$ 3days', '250'],
   ['Option 1 - $450', '450'],
@@ -59,6 +60,8 @@ test.each([
 
 test.each([
   ['alternatives', 'Basic: $150\nPremium: $550'],
+  ['two parts of equal price', 'I can do the logo for $300 and the boards for $300.'],
+  ['a list of parts of equal price', 'Logo: $300\nMenu boards: $300'],
   ['a correction', 'My price is $600. Sorry, I meant 550.'],
   ['a question', 'Could you do it for $300?'],
   ['a deferred quote', "A visit is $75 flat, and I'll quote the repair after that."],
