@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
 import * as highlights from '../../src/search/highlights';
+import { buildGig, buildWorkspace } from '../support/builders';
 import { failWrites } from '../support/failWrites';
 import { buildGigListWorkspace, SAVED_SEARCH, TITLES } from '../support/gigListWorkspace';
 import {
@@ -11,6 +12,7 @@ import {
   pressControl,
   selectOption,
 } from '../support/interactions';
+import { pressGigMenuItem } from '../support/openGigDetail';
 import { renderApp } from '../support/renderApp';
 
 function renderGigList() {
@@ -191,4 +193,18 @@ describe('saved searches', () => {
     await pressButton('Undo');
     expect((await readWorkspace()).savedSearches).toEqual([SAVED_SEARCH]);
   });
+});
+
+test('the query that found the last deleted gig does not hide the next new one', async () => {
+  await renderApp({ workspace: buildWorkspace({ gigs: [buildGig()] }) });
+  await fillField('Search gigs', 'logo');
+  await pressButton(/corner café/);
+  await pressGigMenuItem('Delete');
+  await pressButton('Delete');
+  await pressButton(/^Create/);
+  await fillField('Title', 'Poster');
+  await pressButton('Publish');
+  await pressButton('Back');
+
+  expectListedTitles(['Poster']);
 });

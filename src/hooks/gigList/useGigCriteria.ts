@@ -18,6 +18,8 @@ interface GigCriteriaState {
   setOrder: (order: GigSortOrder) => void;
 }
 
+const EMPTY_SELECTION: Selection = { query: '', filters: EMPTY_FILTERS };
+
 export function isBlankQuery(query: string): boolean {
   return query.trim() === '';
 }
@@ -32,7 +34,10 @@ function resolveOrder({ query, order }: Selection, preferredOrder: GigSortOrder)
 export function useGigCriteria(): GigCriteriaState {
   const preferredOrder = useWorkspace((workspace) => workspace.preferences.gigSortOrder);
   const { runAction } = useActions();
-  const [selection, setSelection] = useState<Selection>({ query: '', filters: EMPTY_FILTERS });
+  const [selection, setSelection] = useState(EMPTY_SELECTION);
+  const hasGigs = useWorkspace((workspace) => workspace.gigs.length > 0);
+  // An empty workspace shows no search controls, so old criteria would hide its first new gig.
+  if (!hasGigs && selection !== EMPTY_SELECTION) setSelection(EMPTY_SELECTION);
 
   const resolvedOrder = resolveOrder(selection, preferredOrder);
   const criteria = useMemo(
