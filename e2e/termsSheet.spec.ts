@@ -12,6 +12,7 @@ import {
 } from './support/controls';
 import { test } from './support/fixtures';
 import { openGigDetail } from './support/flows';
+import { waitForAnimations } from './support/screens/screenState';
 
 test.use({ hasTouch: true });
 
@@ -22,9 +23,19 @@ const SPLIT_IN_THREE = ['checkbox', 'Split in 3'];
 const PAYMENT_METHOD = ['button', 'Bank transfer'];
 const CONFIRM = ['button', 'Confirm'];
 
+/** A tap on a sheet that is still moving can hit the control below the intended one. */
+async function waitForOpenSheet(page: Page) {
+  await expect(getButton(page, 'Confirm')).toBeInViewport({ ratio: 1 });
+  await waitForAnimations(page);
+}
+
 /** Taps each `[role, name]` pair in order. */
 async function tapControls(page: Page, controls: string[][]) {
-  for (const [role, name] of controls) await page.getByRole(role, { name, exact: true }).tap();
+  for (const control of controls) {
+    const [role, name] = control;
+    await page.getByRole(role, { name, exact: true }).tap();
+    if (control === ACCEPT) await waitForOpenSheet(page);
+  }
 }
 
 async function swipeSheetDown(page: Page) {
