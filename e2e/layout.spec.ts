@@ -41,6 +41,15 @@ test('a long word in a toast leaves Undo in the viewport', async ({ page }) => {
   await expect(getButton(page, 'Undo')).toBeInViewport({ ratio: 1 });
 });
 
+test('the text of a message starts below its Delete button', async ({ page }) => {
+  await openScreenState(page, SCREEN_STATES['agreement-detail-messages'], WORKSPACE);
+
+  await expectAbove(
+    getButton(page, /^Delete message sent/),
+    getVisibleText(page, /^Figures added/),
+  );
+});
+
 for (const [stateName, fieldName] of Object.entries(AMOUNT_FIELD_BY_STATE)) {
   test(`${fieldName} shows the largest amount without scrolling`, async ({ page }) => {
     await openScreenState(page, SCREEN_STATES[stateName], WORKSPACE);

@@ -4,7 +4,7 @@ import { formatDateTime } from '../../rules/dateFormat';
 import { MESSAGE_DIRECTION_LABELS } from '../../rules/labels';
 import type { Message } from '../../rules/records';
 import { layout } from '../../theme/layout';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { useLocale } from '../LocaleContext';
 import IconButton from '../ui/IconButton';
 import SurfaceCard from '../ui/SurfaceCard';
@@ -22,8 +22,8 @@ export default function MessageCard({ message, isEditable, onDelete }: Props): R
   const time = formatDateTime(at, useLocale());
   return (
     <SurfaceCard contentStyle={styles.card}>
-      <View style={styles.content}>
-        <View style={layout.wrapRow}>
+      <View style={styles.header}>
+        <View style={[layout.wrapRow, layout.fill]}>
           <ToneBadge tone={direction === 'sent' ? 'primary' : 'info'}>
             {MESSAGE_DIRECTION_LABELS[direction]}
           </ToneBadge>
@@ -31,21 +31,26 @@ export default function MessageCard({ message, isEditable, onDelete }: Props): R
             {time}
           </Typography>
         </View>
-        <Typography selectable>{body}</Typography>
+        {isEditable && (
+          <IconButton
+            icon="trash-can-outline"
+            color="muted"
+            label={`Delete message ${direction} ${time}`}
+            onPress={onDelete}
+          />
+        )}
       </View>
-      {isEditable && (
-        <IconButton
-          icon="trash-can-outline"
-          color="muted"
-          label={`Delete message ${direction} ${time}`}
-          onPress={onDelete}
-        />
-      )}
+      <Typography selectable>{body}</Typography>
     </SurfaceCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', padding: spacing.xs, gap: 0 },
-  content: { flex: 1, gap: spacing.sm, padding: spacing.md },
+  card: { paddingTop: spacing.sm, gap: 0 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    marginRight: -spacing.md,
+  },
 });
