@@ -104,6 +104,13 @@ test('with text at 200%, the controls of a milestone share one column', async ({
   );
 });
 
+test('with text at 200%, the status of a gig card is below its category', async ({ page }) => {
+  await openScreenState(page, SCREEN_STATES['gigs-close-matches'], SAMPLE_WORKSPACE);
+  await applyDisplay(page, LARGE_TEXT);
+
+  await expectAbove(getVisibleText(page, /^Development · /), getVisibleText(page, 'Active'));
+});
+
 test.describe('in a form with text at 200%', () => {
   test.beforeEach(async ({ page }) => {
     await openScreenState(page, SCREEN_STATES['gig-editor-filled'], SAMPLE_WORKSPACE);

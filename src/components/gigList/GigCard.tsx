@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { haveSameItems } from '../../rules/collections';
 import { CATEGORY_LABELS, formatDuration } from '../../rules/labels';
 import { formatBudget } from '../../rules/moneyFormat';
@@ -17,6 +17,9 @@ import GigCardTags from './GigCardTags';
 import type { GetHighlights } from './gigListTypes';
 import HighlightedSpans from './HighlightedSpans';
 
+/** Fits the longest category. With less width, the status badge wraps to the next line. */
+const MIN_CATEGORY_WIDTH = 90;
+
 interface Props {
   gig: Gig;
   pitches: readonly Pitch[];
@@ -27,13 +30,14 @@ interface Props {
 
 function GigCard({ gig, pitches, now, getHighlights, onOpen }: Props): ReactNode {
   const locale = useLocale();
+  const { fontScale } = useWindowDimensions();
   const { title, client, location, tags, snippet } = getHighlights(gig, pitches);
   return (
     <SurfaceCard onPress={() => onOpen(gig.id)} contentStyle={styles.content}>
       <View style={layout.tightStack}>
-        <View style={layout.row}>
+        <View style={layout.spreadRow}>
           <GlyphIcon name={CATEGORY_ICONS[gig.category]} size={16} />
-          <View style={layout.fill}>
+          <View style={[layout.grow, layout.shrink, { flexBasis: MIN_CATEGORY_WIDTH * fontScale }]}>
             <Typography variant="caption" color="muted">
               {CATEGORY_LABELS[gig.category]}
               {client.text !== '' && ' · '}
