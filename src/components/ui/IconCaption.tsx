@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout } from '../../theme/layout';
-import { spacing, type ColorName } from '../../theme/tokens';
+import { spacing, textVariants, type ColorName } from '../../theme/tokens';
 import GlyphIcon, { type IconName } from './GlyphIcon';
 import Typography from './Typography';
 
@@ -13,9 +13,12 @@ interface Props {
 }
 
 export default function IconCaption({ icon, text, color, role }: Props): ReactNode {
+  const lineHeight = textVariants.caption.lineHeight * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
-      <GlyphIcon name={icon} size={16} color={color} />
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <GlyphIcon name={icon} size={16} color={color} />
+      </View>
       <Typography role={role} variant="caption" color={color} style={layout.shrink}>
         {text}
       </Typography>
@@ -25,4 +28,5 @@ export default function IconCaption({ icon, text, color, role }: Props): ReactNo
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
+  icon: { justifyContent: 'center' },
 });
