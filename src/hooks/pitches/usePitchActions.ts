@@ -30,7 +30,7 @@ export function usePitchActions(openAcceptSheet: (pitchId: Id) => void): PitchAc
         runAction(
           declinePitch,
           { pitchId: id },
-          { message: `Pitch from ${applicantName} declined`, canUndo: true },
+          { message: `Declined the pitch from ${applicantName}`, canUndo: true },
         ),
       reopenPitch: ({ id }) =>
         runAction(reopenPitch, { pitchId: id }, { message: 'Pitch reopened' }),
