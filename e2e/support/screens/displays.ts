@@ -71,6 +71,10 @@ export async function applyDisplay(page: Page, { width, height, fontScale }: Dis
   }
   // The sheet starts to animate its height only after it has measured the new viewport.
   for (const modal of await page.getByRole('dialog').elementHandles()) {
+    await page.waitForFunction(
+      (node) => (node as Element).getBoundingClientRect().bottom < innerHeight + 1,
+      modal,
+    );
     await modal.waitForElementState('stable');
   }
 }
