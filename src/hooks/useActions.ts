@@ -24,7 +24,7 @@ interface Actions {
     input: Input,
     options?: ActionOptions<Value>,
   ) => Promise<void>;
-  showUndoToast: (message: string, change: WorkspaceChange) => void;
+  showUndoToast: (message: string, change: WorkspaceChange, onUndone?: () => void) => void;
 }
 
 function createActions(
@@ -57,13 +57,17 @@ function createActions(
     onSuccess?.(result.value);
   };
 
-  async function revertChange(change: WorkspaceChange): Promise<void> {
+  async function revertChange(change: WorkspaceChange, onUndone?: () => void): Promise<void> {
     const result = await dispatch(undoChange, change);
+    if (result.ok) onUndone?.();
     showToast(result.ok ? { message: 'Undone' } : { message: result.error.message, isError: true });
   }
 
-  function showUndoToast(message: string, change: WorkspaceChange): void {
-    showToast({ message, action: { label: 'Undo', onPress: () => revertChange(change) } });
+  function showUndoToast(message: string, change: WorkspaceChange, onUndone?: () => void): void {
+    showToast({
+      message,
+      action: { label: 'Undo', onPress: () => revertChange(change, onUndone) },
+    });
   }
 
   return { runAction, showUndoToast };

@@ -37,6 +37,8 @@ export interface Form<Values, Output> extends FormFields<Values>, FormStatus {
    * text that it will not save, and a double tap creates one record.
    */
   submit: <Value>(options: SubmitOptions<Output, Value>) => Promise<void>;
+  /** Stores `values` as a form draft again, for the Undo of a save. Works after unmounting. */
+  storeDraft: () => void;
 }
 
 export function useForm<Values extends object, Output>({
@@ -46,11 +48,8 @@ export function useForm<Values extends object, Output>({
   readOnlyValues,
   showsAllErrors = false,
 }: FormOptions<Values, Output>): Form<Values, Output> {
-  const { values, changes, isDraftRestored, setValues, resetValues, markSaved } = useFormValues(
-    initialValues,
-    draftKey,
-    readOnlyValues,
-  );
+  const { values, changes, isDraftRestored, setValues, resetValues, markSaved, storeDraft } =
+    useFormValues(initialValues, draftKey, readOnlyValues);
   const [fieldHandles] = useState(() => new Map<keyof Values, FieldHandle | null>());
   const [touchedNames, setTouchedNames] = useState<ReadonlySet<keyof Values>>(new Set());
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -133,5 +132,6 @@ export function useForm<Values extends object, Output>({
     focusField,
     submit: submitForm,
     reset: resetForm,
+    storeDraft,
   };
 }

@@ -12,6 +12,7 @@ interface FormValues<Values> {
   resetValues: () => void;
   /** Deletes the form draft and stops writing it until `resetValues` is called. */
   markSaved: () => void;
+  storeDraft: () => void;
 }
 
 interface State<Values> {
@@ -75,6 +76,9 @@ export function useFormValues<Values extends object>(
     markSaved: () => {
       if (draftKey) formDrafts.remove(draftKey);
       setState((state) => ({ ...state, isSaved: true }));
+    },
+    storeDraft: () => {
+      if (draftKey) formDrafts.set(draftKey, changes);
     },
   };
 }

@@ -44,7 +44,7 @@ export default function AcceptPitchSheet({ pitch, gig, onClose }: Props): ReactN
       },
       onSaved: ({ change }) => {
         onClose();
-        showUndoToast('Agreement created', change);
+        showUndoToast('Agreement created', change, form.storeDraft);
       },
     });
   }

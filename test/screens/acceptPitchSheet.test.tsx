@@ -118,6 +118,18 @@ describe('Confirm', () => {
     expect(await readWorkspace()).toEqual(workspaceBefore);
   });
 
+  test('followed by Undo restores the typed terms', async () => {
+    const scope = 'One logo, with two rounds of changes.';
+    await openAcceptSheet();
+    await fillField('Scope', scope);
+    await selectRequiredTerms();
+    await pressButton('Confirm');
+    await pressButton('Undo');
+    await pressButton('Accept Fern Studio');
+
+    expect(screen.getByLabelText('Scope')).toHaveDisplayValue(scope);
+  });
+
   test('creates one agreement on a double tap while storage is slow', async () => {
     const { services, readWorkspace } = await openAcceptSheet();
     await selectRequiredTerms();
