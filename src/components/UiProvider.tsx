@@ -24,13 +24,14 @@ export default function UiProvider({ locale, children }: Props): ReactNode {
         <LocaleContext value={locale}>
           <PaperProvider theme={paperTheme}>
             <ErrorBoundary>
-              <OverlayProvider>
-                <ToastProvider>
-                  <ToastPresenter>
-                    <DialogProvider>{children}</DialogProvider>
-                  </ToastPresenter>
-                </ToastProvider>
-              </OverlayProvider>
+              {/* Dialogs render above toasts, so that a toast cannot cover their controls. */}
+              <DialogProvider>
+                <OverlayProvider>
+                  <ToastProvider>
+                    <ToastPresenter>{children}</ToastPresenter>
+                  </ToastProvider>
+                </OverlayProvider>
+              </DialogProvider>
             </ErrorBoundary>
           </PaperProvider>
         </LocaleContext>
