@@ -121,3 +121,10 @@ test('a form draft is removed when its gig is deleted', async () => {
   await pressButton('Delete');
   expect(await readDraftKeys()).toEqual([]);
 });
+
+test('the location field of a remote gig stays mounted when its text is cleared', async () => {
+  await openGigEditor(buildWorkspace({ gigs: [buildGig({ isRemote: true, location: 'UK' })] }));
+  await fillField('Location', '');
+
+  expect(screen.getByLabelText('Location')).toBeOnTheScreen();
+});

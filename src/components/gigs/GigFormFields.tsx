@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { GigFormValues } from '../../rules/forms/gigForm';
 import { DURATION_UNIT_LABELS } from '../../rules/labels';
 import { LIMITS } from '../../rules/limits';
@@ -33,7 +33,10 @@ export default function GigFormFields({
 }: Props): ReactNode {
   const { currency } = values;
   const format = { locale: useLocale(), currency };
-  const showsLocation = !values.isRemote || values.location !== '';
+  // The field must stay mounted while the user deletes its text to type another location.
+  const [hasHadLocation, setHasHadLocation] = useState(false);
+  if (values.location !== '' && !hasHadLocation) setHasHadLocation(true);
+  const showsLocation = !values.isRemote || hasHadLocation;
   return (
     <>
       <TextField label="Title" autoFocus={isNewGig} {...bindField('title', 'client')} />
