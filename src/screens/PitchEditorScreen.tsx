@@ -60,6 +60,9 @@ export default function PitchEditorScreen({
   }
 
   if (!gig) return <MissingRecordView recordName="gig" onBack={closeScreen} />;
+  if (pitchId !== undefined && !pitch) {
+    return <MissingRecordView recordName="pitch" onBack={closeScreen} />;
+  }
   return (
     <FormScaffold
       title={pitchId ? 'Edit pitch' : 'Add pitch'}

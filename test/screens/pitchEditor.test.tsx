@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays, getLocalDate } from '../../src/rules/dates';
-import { buildGig, buildWorkspace, NOW } from '../support/builders';
+import { buildGig, buildPitchedWorkspace, buildWorkspace, NOW } from '../support/builders';
 import {
   fillField,
   flushUpdates,
@@ -8,8 +8,10 @@ import {
   pressControl,
   selectDate,
 } from '../support/interactions';
+import { openGigDetail } from '../support/openGigDetail';
 import { renderApp } from '../support/renderApp';
 import { delayWrites } from '../support/slowStorage';
+import { openStore, patchWorkspace } from '../support/stores';
 
 const FERN_PITCH =
   'Three concepts for $450, ready in 2 weeks. We ask for a $100 deposit.\n\nThanks,\nFern Studio\nhello@fern.example';
@@ -240,4 +242,16 @@ describe('recording', () => {
 
     expect(getFieldText('Applicant name')).toBe('Fern Stu');
   });
+});
+
+test('the editor reports a pitch that another app instance deleted', async () => {
+  const { services } = await openGigDetail(buildPitchedWorkspace());
+  await pressButton('Fern Studio');
+  await pressButton('Edit');
+  await fillField('Proposed days', '10');
+  const otherStore = await openStore(services.storage);
+  await otherStore.dispatch(patchWorkspace, { pitches: [] });
+  await pressButton('Save');
+
+  expect(screen.getByText('This pitch is gone')).toBeOnTheScreen();
 });
