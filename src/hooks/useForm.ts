@@ -6,18 +6,11 @@ import type {
   FormStatus,
 } from '../components/forms/formTypes';
 import type { FormResult } from '../rules/forms/formResult';
-import type { FormDraftKey } from '../storage/formDraftStore';
 import type { DispatchResult } from '../storage/workspaceStore';
-import { useFormValues } from './useFormValues';
+import { useFormValues, type FormValueOptions } from './useFormValues';
 
-interface FormOptions<Values, Output> {
-  /** JSON values, never null, with their keys in display order. */
-  initialValues: Values;
+interface FormOptions<Values, Output> extends FormValueOptions<Values> {
   parse: (values: Values) => FormResult<Values, Output>;
-  /** When set, unsaved input survives navigation and process termination. */
-  draftKey?: FormDraftKey;
-  /** The values of read-only fields, which a restored form draft cannot change. */
-  readOnlyValues?: Partial<Values>;
   /** Shows every error from the start, instead of after a blur or a submit. */
   showsAllErrors?: boolean;
 }
@@ -42,21 +35,19 @@ export interface Form<Values, Output> extends FormFields<Values>, FormStatus {
 }
 
 export function useForm<Values extends object, Output>({
-  initialValues,
   parse,
-  draftKey,
-  readOnlyValues,
   showsAllErrors = false,
+  ...valueOptions
 }: FormOptions<Values, Output>): Form<Values, Output> {
   const { values, changes, isDraftRestored, setValues, resetValues, markSaved, storeDraft } =
-    useFormValues(initialValues, draftKey, readOnlyValues);
+    useFormValues(valueOptions);
   const [fieldHandles] = useState(() => new Map<keyof Values, FieldHandle | null>());
   const [touchedNames, setTouchedNames] = useState<ReadonlySet<keyof Values>>(new Set());
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [submitError, setSubmitError] = useState<string>();
   const isLockedRef = useRef(false);
 
-  const fieldNames = Object.keys(initialValues) as (keyof Values)[];
+  const fieldNames = Object.keys(values) as (keyof Values)[];
   const result = parse(values);
 
   function focusField(name: keyof Values): void {

@@ -1,7 +1,18 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useRuntime } from '../context/WorkspaceContext';
 import type { FormDraftKey } from '../storage/formDraftStore';
 import { isJsonObject } from '../storage/json';
+
+export interface FormValueOptions<Values> {
+  /** JSON values, never null, with their keys in display order. */
+  initialValues: Values;
+  /** When set, unsaved input survives navigation and process termination. */
+  draftKey?: FormDraftKey;
+  /** The values of read-only fields, which a restored form draft cannot change. */
+  readOnlyValues?: Partial<Values>;
+  /** Stores unchanged fields in the form draft too, for defaults that vary, such as today's date. */
+  storesDefaults?: boolean;
+}
 
 interface FormValues<Values> {
   values: Values;
@@ -44,11 +55,12 @@ function hasKeys(object: object): boolean {
  * Holds the values of a form and persists its changed fields under `draftKey`. Unchanged fields
  * follow `initialValues`, so a restored draft never reverts a field that was updated elsewhere.
  */
-export function useFormValues<Values extends object>(
-  initialValues: Values,
-  draftKey: FormDraftKey | undefined,
-  readOnlyValues: Partial<Values> | undefined,
-): FormValues<Values> {
+export function useFormValues<Values extends object>({
+  initialValues,
+  draftKey,
+  readOnlyValues,
+  storesDefaults = false,
+}: FormValueOptions<Values>): FormValues<Values> {
   const { formDrafts } = useRuntime();
   const [{ changes, isDraftRestored, isSaved }, setState] = useState<State<Values>>(() => {
     const storedDraft = pickChanges(draftKey && formDrafts.get(draftKey), initialValues);
@@ -56,15 +68,21 @@ export function useFormValues<Values extends object>(
     return { changes: draft, isDraftRestored: hasKeys(draft), isSaved: false };
   });
 
-  const { form, gigId, recordId } = draftKey ?? {};
+  const values = { ...initialValues, ...changes };
+
+  function storeDraft(): void {
+    if (!draftKey) return;
+    if (hasKeys(changes)) formDrafts.set(draftKey, storesDefaults ? values : changes);
+    else formDrafts.remove(draftKey);
+  }
+
+  const handleChanges = useEffectEvent(storeDraft);
   useEffect(() => {
-    if (form === undefined || isSaved) return;
-    if (hasKeys(changes)) formDrafts.set({ form, gigId, recordId }, changes);
-    else formDrafts.remove({ form, gigId, recordId });
-  }, [formDrafts, form, gigId, recordId, changes, isSaved]);
+    if (!isSaved) handleChanges();
+  }, [changes, isSaved]);
 
   return {
-    values: { ...initialValues, ...changes },
+    values,
     changes,
     isDraftRestored,
     setValues: (patch) =>
@@ -77,8 +95,6 @@ export function useFormValues<Values extends object>(
       if (draftKey) formDrafts.remove(draftKey);
       setState((state) => ({ ...state, isSaved: true }));
     },
-    storeDraft: () => {
-      if (draftKey) formDrafts.set(draftKey, changes);
-    },
+    storeDraft,
   };
 }

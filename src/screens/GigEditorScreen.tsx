@@ -34,6 +34,7 @@ export default function GigEditorScreen({
     initialValues: createGigFormValues(gig ?? createDefaultGigFields(profile.currency), locale),
     parse: (values) => parseGigForm(values, locale),
     draftKey: { form: 'gig', gigId },
+    storesDefaults: gigId === undefined,
     readOnlyValues: gig && isCurrencyLocked(gig) ? { currency: gig.currency } : undefined,
   });
   useInitialFocus(form.focusField, focusField);

@@ -37,6 +37,7 @@ export default function PitchEditorScreen({
     initialValues: createPitchFormValues({ pitch, format, now }),
     parse: (values) => parsePitchForm(values, { pitch, format, now }),
     draftKey: { form: 'pitch', gigId, recordId: pitchId },
+    storesDefaults: pitchId === undefined,
   });
   const { paste, pasteFromClipboard, changeMessage } = usePitchPaste(form, format);
 

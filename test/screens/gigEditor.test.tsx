@@ -5,6 +5,7 @@ import {
   fillField,
   flushUpdates,
   getFocusedFieldLabel,
+  openTab,
   pressButton,
   pressControl,
   selectOption,
@@ -185,6 +186,20 @@ describe('tags', () => {
 });
 
 describe('form draft', () => {
+  test('keeps its currency when the default currency changes', async () => {
+    const { readNewGig } = await openNewGig();
+    await pressButton('Back');
+    await openTab('Profile');
+    await pressButton('Edit profile');
+    await selectOption('Default currency', 'JPY');
+    await pressButton('Save');
+    await openTab('Gigs');
+    await pressButton('New gig');
+    await pressButton('Save as Draft');
+
+    expect(await readNewGig()).toMatchObject({ currency: 'USD' });
+  });
+
   test('survives Back', async () => {
     await openNewGig();
     await pressButton('Back');

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { addDays, getLocalDate } from '../../src/rules/dates';
+import { addDays, addHours, getLocalDate } from '../../src/rules/dates';
 import { buildGig, buildPitchedWorkspace, buildWorkspace, NOW } from '../support/builders';
 import {
   fillField,
@@ -241,6 +241,18 @@ describe('recording', () => {
     await navigateToEditor();
 
     expect(getFieldText('Applicant name')).toBe('Fern Stu');
+  });
+
+  test('a pitch restored days later keeps the date on which it was typed', async () => {
+    const { services, pasteText, restartApp, readPitches } = await openEditor();
+    await pasteText(FERN_PITCH);
+    services.clock.setNow(addHours(NOW, 72));
+    await restartApp();
+    await navigateToEditor();
+    await pressButton('Save');
+
+    const [pitch] = await readPitches();
+    expect(getLocalDate(pitch.receivedAt)).toBe(getLocalDate(NOW));
   });
 });
 
