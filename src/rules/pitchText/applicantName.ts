@@ -6,7 +6,9 @@ const NAME_WORD = /^[a-z\u00c0-\u052f\u1e00-\u1eff'’.-]+$/i;
 const NAME_PARTICLE = /^(?:&|and|of|de|del|della|der|den|di|da|dos|du|la|le|van|von|bin|al|el)$/;
 /** Words that are often capitalized where a name is expected. */
 const NON_NAME_WORD =
-  /^(?:i|i['’]\w+|hi|hey|hello|dear|thanks?|regards|cheers|best|sincerely|warmly|thx|please|sir|madam|again|ps|yes|no|not|ok|same|new|just|very|available|interested|happy|ready|great|perfect|click|looking|sent|attached|contact|call|email|phone|whatsapp|portfolio|samples|price|quote|total|details|senior|freelancer?|designer|developer|writer|editor|photographer|translator|plumber|electrician|manager|expert|certified|top|\w+-based|(?:mon|tues|wednes|thurs|fri|satur|sun)day|american|australian|brazilian|british|canadian|chinese|dutch|english|french|german|indian|irish|italian|japanese|polish|spanish|upwork|fiverr|linkedin)\.?$/i;
+  /^(?:i|i['’]\w+|hi|hey|hello|dear|thanks?|regards|cheers|best|sincerely|warmly|thx|please|sir|madam|again|ps|yes|no|not|ok|same|new|just|very|available|interested|happy|ready|great|perfect|click|looking|sent|attached|contact|call|email|phone|whatsapp|portfolio|samples|price|quote|total|details|senior|experienced|certified|top|\w+-based|(?:mon|tues|wednes|thurs|fri|satur|sun)day|american|australian|brazilian|british|canadian|chinese|dutch|english|french|german|indian|irish|italian|japanese|polish|spanish|upwork|fiverr|linkedin)\.?$/i;
+const OCCUPATION =
+  /^(?:freelancer?|designer|developer|(?:copy)?writer|editor|photographer|videographer|translator|plumber|electrician|manager|expert|artist|illustrator|animator|engineer|programmer|consultant|specialist|professional|marketer|assistant|accountant|bookkeeper|architect|analyst|student)\.?$/i;
 
 const CLOSING = String.raw`(?:(?:many |with )?thanks(?: again| so much| in advance| (?:and|&) regards)?|thank you|(?:(?:best|kind|kindest|warm|warmest) )?regards|(?:all the )?best(?: wishes)?|cheers|(?:yours )?(?:sincerely|faithfully|truly)|warmly|respectfully|(?:talk|speak) soon|take care|thx|br|mvh|xx)`;
 
@@ -14,7 +16,11 @@ const CLOSING = String.raw`(?:(?:many |with )?thanks(?: again| so much| in advan
 const NAME_PATTERNS = [
   /^(?:name|full name|applicant|freelancer): ?(.+)$/im,
   /\bmy name(?: is|['’]s) (.+)/i,
-  new RegExp(String.raw`(?:^|[.!?] )${CLOSING}[,.!]?\n{1,2}[-–—]? ?(.+)`, 'im'),
+  // The line below a closing, unless it addresses the recipient, as in "Robin, I can start today".
+  new RegExp(
+    String.raw`(?:^|[.!?] )${CLOSING}[,.!]?\n{1,2}(?!.*, (?:i|we|you)\b)[-–—]? ?(.+)`,
+    'im',
+  ),
   /(?:^|[,.!–—-] |\b(?:hi|hey|hello) )(?:i['’]?m|i am|this is|it['’]?s|we['’]re|we are) (.+)/im,
   /(?:^|[,.!–—] |\b(?:hi|hey|hello) )([^,.!–—\n]{2,60}) here\b/im,
   new RegExp(String.raw`(?:\n|[.!?] )${CLOSING}, ([^!?\n]+)$`, 'im'),
@@ -73,5 +79,10 @@ function isName(text: string): boolean {
 
 function isNameWord(word: string): boolean {
   const initial = word.charAt(0);
-  return initial !== initial.toLowerCase() && NAME_WORD.test(word) && !NON_NAME_WORD.test(word);
+  return (
+    initial !== initial.toLowerCase() &&
+    NAME_WORD.test(word) &&
+    !NON_NAME_WORD.test(word) &&
+    !OCCUPATION.test(word)
+  );
 }

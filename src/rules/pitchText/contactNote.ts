@@ -17,6 +17,7 @@ const THIRD_PARTY: ContextPattern = {
   sentence:
     /\b(?:references?|referee|colleague|friend|(?:previous|former|last) client|your (?:email|address|number))\b/,
 };
+const FIRST_PERSON = /\b(?:me|my|us|our)\b/;
 const AUTOMATED_ADDRESS = /^(?:no-?reply|do-?not-?reply|notifications?)\b/i;
 const PHONE_LABEL =
   /\b(?:phone|tel|mobile|mob|cell|call|text|ring|whatsapp|signal|reach|contact|my number)\b\D{0,20}$|^[tmp][:.]$/;
@@ -53,9 +54,15 @@ function findContact(text: string, { pattern, isValid }: ContactKind): string | 
   for (const match of text.matchAll(pattern)) {
     const [value] = match;
     const context = getMatchContext(text, match.index, match.index + value.length);
-    if (isValid(value, context) && !matchesContext(THIRD_PARTY, context)) return value;
+    if (isValid(value, context) && describesSender(context)) return value;
   }
   return undefined;
+}
+
+/** "Could you call me on…?" describes the sender, and "Should I send it to…?" does not. */
+function describesSender(context: MatchContext): boolean {
+  if (context.isQuestion && !FIRST_PERSON.test(context.sentence)) return false;
+  return !matchesContext(THIRD_PARTY, context);
 }
 
 function isPhoneNumber(value: string, { before }: MatchContext): boolean {

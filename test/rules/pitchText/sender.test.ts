@@ -20,6 +20,8 @@ describe('applicantName', () => {
 
   test.each([
     ['the addressee', "Thanks, Sarah! I'd love to help."],
+    ['the addressee below a closing', 'Thank you.\nRobin, I can start today.'],
+    ['an occupation', 'Hi, I am Graphic Artist with 8 years of experience.'],
     ['a capitalized adjective', "I'm Interested, please check my portfolio"],
     ['the last item of a list', 'I will deliver:\n- Logo Concepts\n- Source Files'],
     ['a marketplace', 'From: Upwork <donotreply@upwork.example>'],
@@ -33,6 +35,7 @@ describe('contactNote', () => {
   test.each([
     ['Reach me at kim.lee+gigs@inbox.example.', 'kim.lee+gigs@inbox.example'],
     ['Call me on (415) 555-0132.', '(415) 555-0132'],
+    ['Could you email me at kim@inbox.example?', 'kim@inbox.example'],
     ['WhatsApp 98765 43210', '98765 43210'],
     ['Telegram: @devraj_k', 'Telegram: @devraj_k'],
     ['M: +353 85 555 0101\nE: aoife@liffey.example', 'aoife@liffey.example, +353 85 555 0101'],
@@ -42,6 +45,7 @@ describe('contactNote', () => {
 
   test.each([
     ['the recipient', 'To: sam@cafe.example\nHello'],
+    ['a question about the recipient', 'Should I send the files to sam@cafe.example?'],
     ['an automated sender', 'From: Upwork <donotreply@upwork.example>'],
     ['a third party', 'My colleague Dan (dan@other.example) might be a better fit.'],
     ['a date', 'Call me on 2027-03-15'],
