@@ -4,7 +4,6 @@ import FormScaffold from '../components/forms/FormScaffold';
 import MissingRecordView from '../components/layout/MissingRecordView';
 import PaymentLinkFormFields from '../components/profile/PaymentLinkFormFields';
 import { useDispatch, useWorkspace } from '../context/WorkspaceContext';
-import { getLinkDraftKey } from '../hooks/profile/usePaymentLinks';
 import { useCloseScreen } from '../hooks/useCloseScreen';
 import { useForm } from '../hooks/useForm';
 import { useInitialFocus } from '../hooks/useInitialFocus';
@@ -24,7 +23,7 @@ export default function PaymentLinkEditorScreen({
   const form = useForm({
     initialValues: createPaymentLinkFormValues(link),
     parse: parsePaymentLinkForm,
-    draftKey: getLinkDraftKey(linkId),
+    draftKey: { form: 'paymentLink', recordId: linkId },
   });
   const isNewLink = linkId === undefined;
   useInitialFocus(form.focusField, isNewLink ? 'label' : undefined);

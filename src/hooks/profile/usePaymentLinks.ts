@@ -2,17 +2,12 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import { sortLinks } from '../../rules/profile/linkOrder';
 import { deletePaymentLink } from '../../rules/profile/profileRules';
 import type { Id, PaymentLink } from '../../rules/records';
-import type { FormDraftKey } from '../../storage/formDraftStore';
 import { useActions } from '../useActions';
 
 interface PaymentLinks {
   /** Sorted by `sortIndex`. */
   links: readonly PaymentLink[];
   deleteLink: (linkId: Id) => Promise<void>;
-}
-
-export function getLinkDraftKey(linkId: Id | undefined): FormDraftKey {
-  return { form: 'paymentLink', recordId: linkId };
 }
 
 export function usePaymentLinks(): PaymentLinks {
