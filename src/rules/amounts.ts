@@ -3,7 +3,12 @@ import { BigNumber } from 'bignumber.js';
 import { getMinorUnits } from './currencies';
 import type { Amount, CurrencyCode } from './records';
 
+const UNSIGNED_DECIMAL = /^\d+(?:\.\d+)?$/;
 const NORMALIZED_AMOUNT = /^(?:0|[1-9]\d*)(?:\.\d*[1-9])?$/;
+
+export function isUnsignedDecimal(text: string): boolean {
+  return UNSIGNED_DECIMAL.test(text);
+}
 
 /** Removes the leading and trailing zeros of `decimal`, which must be a valid decimal string. */
 export function normalizeAmount(decimal: string): Amount {

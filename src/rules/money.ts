@@ -1,4 +1,4 @@
-import { compareAmounts, normalizeAmount } from './amounts';
+import { compareAmounts, isUnsignedDecimal, normalizeAmount } from './amounts';
 import { CURRENCIES, getInputSymbols, getMinorUnits } from './currencies';
 import { normalizeDigits } from './integers';
 import { formatAmountInput, getCurrencySymbol } from './moneyFormat';
@@ -34,7 +34,7 @@ const TAB_SEPARATED_AMOUNTS = /\d *\t\s*\d/;
 /** Returns a user-facing error if the decimal string `amount` is invalid in `currency`. */
 export function validateAmount(amount: string, currency: CurrencyCode): string | undefined {
   if (/^-\d/.test(amount)) return NEGATIVE_MESSAGE;
-  if (!/^\d+(?:\.\d+)?$/.test(amount)) return NOT_A_NUMBER_MESSAGE;
+  if (!isUnsignedDecimal(amount)) return NOT_A_NUMBER_MESSAGE;
   if (compareAmounts(amount, EXCLUSIVE_MAX_AMOUNT) >= 0) {
     return 'That’s too large. Enter an amount below one trillion.';
   }

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { normalizeAmount } from '../rules/amounts';
+import { isUnsignedDecimal, normalizeAmount } from '../rules/amounts';
 import { isCalendarDate, isTimestamp } from '../rules/dates';
 import { EXPORT_SCHEMA } from './exportFile';
 import { isJsonObject, type JsonObject } from './json';
@@ -9,7 +9,6 @@ import { RECORD_SCHEMAS } from './workspaceSchema';
 
 type RecordSchema = Extract<Schema, { fields: unknown }>;
 
-const DECIMAL = /^\d+(?:\.\d+)?$/;
 const TIME_WITH_OFFSET = /[T ]\d.*(?:Z|[+-]\d\d(?::?\d\d)?)$/;
 
 /** By record schema, the values of the fields that an import file may omit or set to null. */
@@ -67,7 +66,7 @@ function normalizeRecord(schema: RecordSchema, value: JsonObject): JsonObject {
 }
 
 function normalizeString(schema: Schema, text: string): string {
-  if (schema === 'amount' && DECIMAL.test(text)) return normalizeAmount(text);
+  if (schema === 'amount' && isUnsignedDecimal(text)) return normalizeAmount(text);
   return schema === 'timestamp' ? normalizeTimestamp(text) : text;
 }
 
@@ -86,7 +85,9 @@ export function validateFormat(format: StringFormat, text: string): string | und
     case 'id':
       return text === '' ? 'It must not be empty.' : undefined;
     case 'amount':
-      return DECIMAL.test(text) ? undefined : 'It must be zero or more, written like "1200.5".';
+      return isUnsignedDecimal(text)
+        ? undefined
+        : 'It must be zero or more, written like "1200.5".';
     case 'date':
       return isCalendarDate(text) ? undefined : 'It must be a real date, written like 2027-03-15.';
     case 'timestamp':
