@@ -81,8 +81,10 @@ function getBudgetPrompt({ gig }: CoachInput): CoachPrompt | undefined {
 
 /** Targets the oldest overdue incoming pitch or, if there is none, the user's own oldest one. */
 function getPendingPitchPrompt({ workspace, gig, now }: CoachInput): CoachPrompt | undefined {
-  const pitches = sortPitches(getGigPitches(workspace, gig.id), 'oldest');
-  const overduePitches = pitches.filter((pitch) => isReplyOverdue(pitch, now));
+  const overduePitches = sortPitches(
+    getGigPitches(workspace, gig.id).filter((pitch) => isReplyOverdue(pitch, now)),
+    'oldest',
+  );
   const pitch =
     overduePitches.find(({ direction }) => direction === 'incoming') ?? overduePitches[0];
   if (!pitch) return undefined;
