@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { pressButton } from './controls';
+import { pressButton, selectRadio } from './controls';
 
 /** Returns the titles of the mounted cards by position, since recycling changes their DOM order. */
 export function getCardTitles(page: Page) {
@@ -23,5 +23,5 @@ export function getChip(page: Page, label: string) {
 
 export async function selectOrder(page: Page, label: string) {
   await pressButton(page, /^Order: /);
-  await page.getByRole('radio', { name: label }).click();
+  await selectRadio(page, label);
 }
